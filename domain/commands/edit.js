@@ -24,7 +24,7 @@ const writeMileage = (change, mileage) => {
   } else if (isLatestEdit) {
     openApproval(change, 'mileage_correction', mileage);
   } else {
-    recordEvent(change, { ...buildFieldEvent(vehicle, 'mileage', mileage), isOvertaken: true });
+    recordEvent(change, { ...buildFieldEvent(change, 'mileage', mileage), isOvertaken: true });
   }
 };
 

@@ -40,7 +40,7 @@ const restoreVehicle = (change) => {
   assertPermission(actor.role, 'restoreVehicle');
   Object.assign(vehicle, { archivedAt: null, archiveReason: null });
   if (findLiveMatch(vehicle, 'keyNumber', context.otherVehicles)) {
-    recordEvent(change, buildFieldEvent(vehicle, 'keyNumber', null));
+    recordEvent(change, buildFieldEvent(change, 'keyNumber', null));
     vehicle.keyNumber = null;
   }
 };

@@ -20,6 +20,7 @@ const VALUE_FORMATTERS = {
 const isEmptyValue = (value) => value === null || value === '';
 
 const summarizeNotesChange = (label, oldText, newText) => {
+  if (!oldText && !newText) return `${label} removed`;
   if (!oldText) return `${label} added\n${newText}`;
   if (!newText) return `${label} removed\nWas: ${oldText}`;
   return `${label} changed\n${newText}\nWas: ${oldText}`;
@@ -33,6 +34,7 @@ export const summarizeFieldChange = (field, oldValue, newValue) => {
   const [oldText, newText] = [oldValue, newValue].map((value) =>
     isEmptyValue(value) ? null : formatValue(value),
   );
+  if (!oldText && !newText) return `${label} cleared`;
   if (field === 'neededBy' && !oldText) return `Reserved, needed by ${newText}`;
   if (field === 'neededBy' && !newText) return `Reservation removed (was ${oldText})`;
   if (!oldText) return `${label} set to ${newText}`;
@@ -59,6 +61,9 @@ export const summarizeTaskStatus = (task, status) => {
   if (!isTaskFinished(task) && status === 'done') return `${label} done`;
   return `${label} changed from ${TASK_STATUS_LABELS[task.status]} to ${TASK_STATUS_LABELS[status]}`;
 };
+
+export const summarizeOvertakenTaskStatus = (task, status) =>
+  `${TASK_TYPE_LABELS[task.type]} set to ${TASK_STATUS_LABELS[status]}`;
 
 export const summarizeTaskNote = (task, note) =>
   summarizeNotesChange(`${TASK_TYPE_LABELS[task.type]} note`, task.note, note);

@@ -3,14 +3,25 @@ import { assertPermission } from '../permissions.js';
 import { findTask, isSelfAssignment, isTaskFinished } from '../tasks.js';
 import { getElapsedMs } from '../time.js';
 import { openSignoff, withdrawApproval } from './approvalRecords.js';
-import { assertActiveMember, filterActiveMentions, writeField } from './change.js';
-import { summarizeTaskNote, summarizeTaskStatus } from './summaries.js';
+import {
+  assertActiveMember,
+  filterActiveMentions,
+  isFieldOvertaken,
+  writeField,
+} from './change.js';
+import {
+  summarizeOvertakenTaskStatus,
+  summarizeTaskNote,
+  summarizeTaskStatus,
+} from './summaries.js';
 
 const DURATION_FIELDS = { todo: 'waitingSeconds', in_progress: 'workingSeconds' };
 
+const buildFieldPath = (task, field) => `${task.type}.${field}`;
+
 const writeTaskField = (change, task, { field, value, summary, details }) => {
   writeField(change, {
-    field: `${task.type}.${field}`,
+    field: buildFieldPath(task, field),
     currentValue: task[field],
     value,
     event: { type: 'task_changed', summary, details: { taskType: task.type, field, ...details } },
@@ -39,7 +50,9 @@ export const writeTaskStatus = (change, task, status) => {
   writeTaskField(change, task, {
     field: 'status',
     value: status,
-    summary: summarizeTaskStatus(task, status),
+    summary: isFieldOvertaken(change, buildFieldPath(task, 'status'))
+      ? summarizeOvertakenTaskStatus(task, status)
+      : summarizeTaskStatus(task, status),
     details: { from: oldStatus, to: status },
   });
   if (task.status === oldStatus) return;

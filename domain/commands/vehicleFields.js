@@ -1,13 +1,17 @@
 import { createInvalidError } from '../errors.js';
 import { FIELD_LABELS } from '../labels.js';
-import { writeField } from './change.js';
+import { isFieldOvertaken, writeField } from './change.js';
 import { summarizeFieldChange } from './summaries.js';
 
-export const buildFieldEvent = (vehicle, field, value) => ({
-  type: field === 'keyNumber' ? 'key_set' : 'edited',
-  summary: summarizeFieldChange(field, vehicle[field], value),
-  details: { field },
-});
+export const buildFieldEvent = (change, field, value) => {
+  // The value that an overtaken edit replaced is unknown: the current one was set after it.
+  const oldValue = isFieldOvertaken(change, field) ? null : change.vehicle[field];
+  return {
+    type: field === 'keyNumber' ? 'key_set' : 'edited',
+    summary: summarizeFieldChange(field, oldValue, value),
+    details: { field },
+  };
+};
 
 /** A field without a label (`registryCheckedAt`) is written without a history event. */
 export const writeVehicleField = (change, field, value) => {
@@ -16,7 +20,7 @@ export const writeVehicleField = (change, field, value) => {
     field,
     currentValue: vehicle[field],
     value,
-    event: field in FIELD_LABELS ? buildFieldEvent(vehicle, field, value) : null,
+    event: field in FIELD_LABELS ? buildFieldEvent(change, field, value) : null,
     assignValue: () => {
       vehicle[field] = value;
     },
