@@ -1,5 +1,6 @@
 import { tz } from '@date-fns/tz';
 import { normalizeIdentifier } from '@keyrail/domain/identifiers';
+import { UK_TIME_ZONE } from '@keyrail/domain/time';
 import { formatISO } from 'date-fns/formatISO';
 import { z } from 'zod/v3';
 import {
@@ -47,7 +48,7 @@ const getLatestMileage = (testsNewestFirst) => {
 
 /** DVSA gives no MOT status, so it is derived from the dates, in DVLA's words where it has them. */
 const getMotFields = (testsNewestFirst, firstTestDueDate, now) => {
-  const today = formatISO(now, { representation: 'date', in: tz('Europe/London') });
+  const today = formatISO(now, { representation: 'date', in: tz(UK_TIME_ZONE) });
   const latestPass = testsNewestFirst.find((test) => test.testResult === 'PASSED');
   const motExpiryDate = latestPass?.expiryDate ?? firstTestDueDate;
   if (!motExpiryDate) return {};
