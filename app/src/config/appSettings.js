@@ -1,0 +1,4 @@
+import Constants from 'expo-constants';
+
+/** The server's origin. The built web app has none configured and uses its own. */
+export const getServerUrl = () => Constants.expoConfig?.extra?.serverUrl || '';

@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
+
+import { getServerUrl } from '../config/appSettings.js';
+import { createApiClient } from './apiClient.js';
+import { createId } from './ids';
+import { photoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker.js';
+import { tabs } from './tabs';
+import { tokenStore } from './tokenStore';
+import { visibility } from './visibility';
+
+/** Everything that the app uses outside itself. An entry point passes the result to `<App>`. */
+export const createServices = ({ serverUrl = getServerUrl() } = {}) => ({
+  api: createApiClient(serverUrl),
+  storage: AsyncStorage,
+  tokenStore,
+  photoFiles,
+  photoPicker,
+  tabs,
+  visibility,
+  createId,
+  getDeviceTime: Date.now,
+  clearImageCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
+  reportError: console.error,
+});

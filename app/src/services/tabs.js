@@ -1,0 +1,5 @@
+/** A phone runs one instance of the app, so there is nothing to coordinate with. */
+export const tabs = {
+  runExclusive: (_lockName, task) => task(),
+  onStorageChange: () => () => {},
+};
