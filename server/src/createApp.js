@@ -1,0 +1,39 @@
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import { handleError, rejectUnknownRoute } from './middleware/errors.js';
+import { logRequest } from './middleware/logRequest.js';
+import { setSecurityHeaders } from './middleware/securityHeaders.js';
+import { serveWebApp } from './middleware/webApp.js';
+import apiRoutes from './routes/api.js';
+
+// A poll that carries one or two vehicles costs more to compress than to send.
+const COMPRESSION_THRESHOLD_BYTES = 8192;
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+/** The Express application: the API under /api, and the built web app everywhere else. */
+export const createApp = (context) => {
+  const { settings } = context;
+  const app = express();
+  app.request.context = context;
+  app.set('trust proxy', settings.trustProxy);
+  app.disable('etag');
+  app.disable('x-powered-by');
+
+  app.use(setSecurityHeaders(settings));
+  app.use(compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
+  if (settings.corsOrigins.length > 0) {
+    app.use(
+      cors({
+        origin: settings.corsOrigins,
+        exposedHeaders: ['Content-Disposition', 'Retry-After'],
+        maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+      }),
+    );
+  }
+  app.use('/api', logRequest, apiRoutes, rejectUnknownRoute);
+  app.use(serveWebApp(settings.webDirectory));
+  app.use(rejectUnknownRoute);
+  app.use(handleError);
+  return app;
+};

@@ -1,0 +1,30 @@
+import { assertPermission } from '@keyrail/domain/permissions';
+import { createInactiveMemberError } from '../services/accessErrors.js';
+
+export const getBearerToken = (request) =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? null;
+
+/** Sets `request.caller`: `{ userId, workspaceId, role, state }`, the last three possibly null. */
+const authenticateRequest = async (request) => {
+  request.caller = await request.context.authenticator.authenticateToken(getBearerToken(request));
+};
+
+/** Like `authenticateRequest`, and throws unless the caller is active and has `permission`. */
+export const authorizeRequest = async (request, permission) => {
+  await authenticateRequest(request);
+  if (request.caller.state !== 'active') throw createInactiveMemberError();
+  assertPermission(request.caller.role, permission);
+};
+
+export const requireSignIn = async (request, _response, next) => {
+  await authenticateRequest(request);
+  next();
+};
+
+export const requirePermission = (permission) => async (request, _response, next) => {
+  await authorizeRequest(request, permission);
+  next();
+};
+
+/** For command routes. The domain checks the role later, so a replay survives a demotion. */
+export const requireActiveMember = requirePermission('viewStock');

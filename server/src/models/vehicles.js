@@ -1,0 +1,88 @@
+import { VEHICLE_DEFAULTS } from '@keyrail/domain/commands/arrival';
+import { parseSearchQuery } from '@keyrail/domain/search';
+import sql from 'sql-template-tag';
+import { PENDING_APPROVALS_JSON } from './approvals.js';
+import { insertRecords, selectFields, updateRecords } from './columns.js';
+import { buildLikePatterns } from './searchPatterns.js';
+import { TASKS_JSON } from './tasks.js';
+
+const VALUE_FIELDS = [
+  ...Object.keys(VEHICLE_DEFAULTS),
+  'prepDone',
+  'createdBy',
+  'createdAt',
+  'updatedAt',
+  'fieldTimes',
+];
+
+const VEHICLE_COLUMNS = sql`
+  v.id, ${selectFields('v', VALUE_FIELDS)},
+  string_to_array(v.search_text, ' ') AS "searchTokens",
+  ${PENDING_APPROVALS_JSON} AS "pendingApprovals",
+  ${TASKS_JSON} AS tasks`;
+
+const toRecord = (vehicle) => ({ ...vehicle, searchText: vehicle.searchTokens.join(' ') });
+
+export const insertVehicles = (db, vehicles) =>
+  insertRecords(db, {
+    table: 'vehicles',
+    fields: ['id', ...VALUE_FIELDS, 'searchText'],
+    records: vehicles.map(toRecord),
+  });
+
+export const updateVehicles = (db, vehicles) =>
+  updateRecords(db, {
+    table: 'vehicles',
+    keyFields: ['id'],
+    fields: [...VALUE_FIELDS, 'searchText'],
+    records: vehicles.map(toRecord),
+  });
+
+export const listVehiclesByIds = async (db, workspaceId, vehicleIds) => {
+  const { rows } = await db.query(sql`
+    SELECT ${VEHICLE_COLUMNS} FROM vehicles v
+    WHERE v.id = ANY (${vehicleIds}) AND v.workspace_id = ${workspaceId}`);
+  return rows;
+};
+
+export const findVehicle = async (db, workspaceId, vehicleId) => {
+  const [vehicle] = await listVehiclesByIds(db, workspaceId, [vehicleId]);
+  return vehicle ?? null;
+};
+
+/** The identifiers of each live vehicle that shares a VRM, VIN or key with one of `candidates`. */
+export const listLiveMatches = async (db, workspaceId, candidates) => {
+  const listValues = (field) => candidates.map((candidate) => candidate[field]).filter(Boolean);
+  const { rows } = await db.query(sql`
+    SELECT ${selectFields('v', ['id', 'vrm', 'vin', 'lastSix', 'keyNumber', 'stage'])}
+    FROM vehicles v
+    WHERE v.workspace_id = ${workspaceId} AND v.stage <> 'archived' AND (
+      v.vrm = ANY (${listValues('vrm')}) OR v.vin = ANY (${listValues('vin')})
+      OR v.key_number = ANY (${listValues('keyNumber')})
+    )`);
+  return rows;
+};
+
+/** In revision order. A vehicle archived up to `baseRevision` is on no device, so it is omitted. */
+export const listChangedVehicles = async (db, workspaceId, position, limit) => {
+  const { rows } = await db.query(sql`
+    SELECT ${VEHICLE_COLUMNS} FROM vehicles v
+    WHERE v.workspace_id = ${workspaceId} AND v.revision > ${position.vehicleRevision}
+      AND (v.stage <> 'archived' OR v.revision > ${position.baseRevision})
+    ORDER BY v.revision LIMIT ${limit}`);
+  return rows;
+};
+
+/** Vehicles with their `searchRank`: best first, then latest arrival first. */
+export const searchVehicles = async (db, { text, stage, after, limit }) => {
+  const { keyNumber, identifier, words } = parseSearchQuery(text);
+  const { rows } = await db.query(sql`
+    SELECT ${VEHICLE_COLUMNS}, matches.rank AS "searchRank"
+    FROM search_vehicles(
+      ${keyNumber}, ${identifier}, ${buildLikePatterns(words)}, ${stage},
+      ${after?.rank}, ${after?.time}, ${after?.id}, ${limit}
+    ) WITH ORDINALITY matches
+    JOIN vehicles v ON v.id = matches.id
+    ORDER BY matches.ordinality`);
+  return rows;
+};

@@ -1,0 +1,53 @@
+import { LRUCache } from 'lru-cache';
+import { listChangedVehicles } from '../models/vehicles.js';
+import { findWorkspace } from '../models/workspaces.js';
+import { createInactiveMemberError } from '../services/accessErrors.js';
+import { formatCursor } from './cursor.js';
+
+const PAGE_SIZE = 500;
+const MAX_CACHE_BYTES = 16 * 1024 * 1024;
+const MAX_CACHED_PAGES = 2000;
+
+/** `json` is the serialised array, so devices that share a page also share that work. */
+const buildPage = (vehicles, hasMore) => ({
+  json: Buffer.from(JSON.stringify(vehicles)),
+  vehicleCount: vehicles.length,
+  lastRevision: vehicles.at(-1)?.revision ?? 0,
+  hasMore,
+});
+
+const EMPTY_PAGE = buildPage([], false);
+
+/** Shares one read of the changed vehicles between the callers at one position and counter. */
+export const createVehiclePageCache = (database) => {
+  /** Resolves to undefined when the caller has lost access since being authorised. */
+  const readPage = ({ caller, position }) =>
+    database.readAsUser(caller.userId, async (db) => {
+      const vehicles = await listChangedVehicles(db, caller.workspaceId, position, PAGE_SIZE + 1);
+      // The policies give a suspended caller no rows. Shared as a page, that would hide changes.
+      if (vehicles.length === 0 && !(await findWorkspace(db, caller.workspaceId))) return undefined;
+      return buildPage(vehicles.slice(0, PAGE_SIZE), vehicles.length > PAGE_SIZE);
+    });
+
+  const cache = new LRUCache({
+    max: MAX_CACHED_PAGES,
+    maxSize: MAX_CACHE_BYTES,
+    sizeCalculation: (page) => page.json.length,
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stalePage, { context }) => readPage(context),
+  });
+
+  const getPage = async (caller, position) => {
+    const { epoch, revision } = caller.feed;
+    if (position.vehicleRevision === revision) return EMPTY_PAGE;
+
+    // Every write advances the counter and so changes the key: no entry needs invalidating.
+    const key = `${caller.workspaceId}:${revision}:${formatCursor(epoch, position)}`;
+    const context = { caller, position };
+    const page = (await cache.fetch(key, { context })) ?? (await readPage(context));
+    if (!page) throw createInactiveMemberError();
+    return page;
+  };
+
+  return { getPage };
+};
