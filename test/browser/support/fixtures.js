@@ -1,0 +1,43 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { startTestServer } from '../../support/testServer.js';
+import { createTeam } from '../../support/team.js';
+import { createDeviceContext } from './devices.js';
+
+export { expect };
+
+export const test = baseTest.extend({
+  /** The argument of startTestServer. Override it with `test.use` to hand in a stand-in. */
+  serverOptions: [{}, { option: true }],
+
+  /** The production server and web build, on a database of its own. */
+  server: async ({ serverOptions }, provide) => {
+    const server = await startTestServer(serverOptions);
+    await provide(server);
+    await server.stop();
+  },
+
+  /** `{workspace, admin, manager, sales, prep}`, each member with an API client. */
+  team: async ({ server }, provide) => {
+    await provide(await createTeam(server));
+  },
+
+  /**
+   * `openDevice({user, path, viewport})` opens the app in a new browser context and returns its
+   * page. An uncaught error in any page fails the test.
+   */
+  openDevice: async ({ browser, server }, provide) => {
+    const contexts = [];
+    const uncaughtErrors = [];
+    await provide(async ({ path = '/', ...options } = {}) => {
+      const context = await createDeviceContext(browser, server.url, options);
+      contexts.push(context);
+      context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
