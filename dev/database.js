@@ -6,8 +6,7 @@ const MINIMUM_MAJOR_VERSION = 15;
 const MAINTENANCE_DATABASE = 'postgres';
 const DATABASE_NAME_PATTERN = /^keyrail_(dev|test|bench)(_[a-z0-9_]{1,49})?$/;
 const EXAMPLE_URL = 'postgres://user:password@localhost:5432/postgres';
-
-const SQL_STATES = { duplicateDatabase: '42P04', insufficientPrivilege: '42501' };
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 /** A problem with the machine's set-up. The message gives the cause and the fix. */
 export class SetupError extends Error {
@@ -95,7 +94,7 @@ export const createDatabase = async (databaseName, environment = process.env) =>
   try {
     await runMaintenanceQuery(statement, environment);
   } catch (error) {
-    if (error.code !== SQL_STATES.insufficientPrivilege) throw error;
+    if (error.code !== INSUFFICIENT_PRIVILEGE_CODE) throw error;
     throw new SetupError(
       `This PostgreSQL login may not create the database ${databaseName}.\n` +
         'As a superuser, run: ALTER ROLE <login> CREATEDB;',
@@ -104,18 +103,19 @@ export const createDatabase = async (databaseName, environment = process.env) =>
   return getDatabaseUrl(databaseName, environment);
 };
 
-/** Creates the database unless it exists, and returns its URL. */
-export const ensureDatabase = async (databaseName, environment = process.env) => {
-  try {
-    return await createDatabase(databaseName, environment);
-  } catch (error) {
-    if (error.code !== SQL_STATES.duplicateDatabase) throw error;
-    return getDatabaseUrl(databaseName, environment);
-  }
-};
-
 /** Drops the database if it exists, ending any connection to it. */
 export const dropDatabase = async (databaseName, environment = process.env) => {
   const statement = `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseName)} WITH (FORCE)`;
+  await runMaintenanceQuery(statement, environment);
+};
+
+export const hasDatabase = async (databaseName, environment = process.env) => {
+  const query = { text: 'SELECT FROM pg_database WHERE datname = $1', values: [databaseName] };
+  const { rowCount } = await runMaintenanceQuery(query, environment);
+  return rowCount > 0;
+};
+
+export const renameDatabase = async (oldName, newName, environment = process.env) => {
+  const statement = `ALTER DATABASE ${quoteDatabaseName(oldName)} RENAME TO ${quoteDatabaseName(newName)}`;
   await runMaintenanceQuery(statement, environment);
 };

@@ -1,6 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import { z } from 'zod/v3';
+import {
+  checkDvsaVariables,
+  groupRegisterSettings,
+  LIVE_DVLA_URL,
+  LIVE_DVSA_URL,
+} from './services/registry/registerSettings.js';
 
 const DEFAULT_WEB_DIRECTORY = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
@@ -61,6 +67,13 @@ const environmentSchema = z.object({
   LOG_LEVEL: createEnumSchema('debug', 'info', 'warn', 'error', 'silent').default('info'),
   SENTRY_DSN: httpUrl.optional(),
   WEB_DIRECTORY: requiredText.default(DEFAULT_WEB_DIRECTORY),
+  DVLA_API_KEY: requiredText.optional(),
+  DVLA_URL: httpUrl.default(LIVE_DVLA_URL),
+  DVSA_CLIENT_ID: requiredText.optional(),
+  DVSA_CLIENT_SECRET: requiredText.optional(),
+  DVSA_API_KEY: requiredText.optional(),
+  DVSA_TOKEN_URL: httpUrl.optional(),
+  DVSA_URL: httpUrl.default(LIVE_DVSA_URL),
 });
 
 const toCamelCase = (name) =>
@@ -72,12 +85,13 @@ const toCamelCase = (name) =>
  */
 export const parseSettings = (environment) => {
   const variables = Object.entries(environment).filter(([, value]) => value !== '');
-  const { data, error } = environmentSchema.safeParse(Object.fromEntries(variables));
+  const { data, error } = environmentSchema
+    .superRefine(checkDvsaVariables)
+    .safeParse(Object.fromEntries(variables));
   if (error) {
     const lines = error.issues.map(({ path, message }) => `  ${path[0]} ${message}`);
     throw new Error(`Correct these settings in the environment or in .env:\n${lines.join('\n')}`);
   }
-  return Object.fromEntries(
-    Object.entries(data).map(([name, value]) => [toCamelCase(name), value]),
-  );
+  const entries = Object.entries(data).map(([name, value]) => [toCamelCase(name), value]);
+  return { ...Object.fromEntries(entries), ...groupRegisterSettings(data) };
 };

@@ -5,6 +5,7 @@ import { requireActiveMember } from '../middleware/access.js';
 import { disableCaching } from '../middleware/caching.js';
 import { parseJsonBody } from '../middleware/jsonBody.js';
 import accountRoutes from './accountRoutes.js';
+import lookupRoutes from './lookupRoutes.js';
 import photoRoutes from './photoRoutes.js';
 import teamRoutes from './teamRoutes.js';
 import vehicleRoutes from './vehicleRoutes.js';
@@ -22,5 +23,6 @@ router.use(accountRoutes);
 router.use(teamRoutes);
 router.use(vehicleRoutes);
 router.use(photoRoutes);
+router.use(lookupRoutes);
 
 export default router;

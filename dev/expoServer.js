@@ -1,0 +1,33 @@
+import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { setTimeout as delay } from 'node:timers/promises';
+
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+const RETRY_INTERVAL_MS = 250;
+
+/** Starts Expo on the development entry point. `hostType` is 'localhost' or 'lan'. */
+export const spawnExpo = (hostType, port, environment) =>
+  spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--host', hostType, '--port', String(port)], {
+    cwd: import.meta.dirname,
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...environment },
+    // Expo shows its QR code and reads its keyboard shortcuts only when it has the terminal.
+    stdio: 'inherit',
+  });
+
+const fetchWhenListening = async (url) => {
+  for (;;) {
+    const response = await fetch(url, { headers: { Accept: 'text/html' } }).catch(() => null);
+    if (response) return response;
+    await delay(RETRY_INTERVAL_MS);
+  }
+};
+
+/** Requests the page and its script, because Metro builds the bundle on the first request. */
+export const buildWebBundle = async (appUrl) => {
+  const page = await fetchWhenListening(appUrl);
+  const scriptPath = (await page.text()).match(/<script src="([^"]+)"/)?.[1];
+  if (!scriptPath) throw new Error(`Expo answered HTTP ${page.status} without a script.`);
+  const bundle = await fetch(new URL(scriptPath, appUrl));
+  await bundle.arrayBuffer();
+  if (!bundle.ok) throw new Error('The bundle failed to build. Fix the error above and reload.');
+};
