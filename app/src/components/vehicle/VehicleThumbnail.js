@@ -1,0 +1,26 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII } from '../../constants/theme.js';
+import { useThumbnailSource } from '../../hooks/useImageSource.js';
+import AuthenticatedImage from '../images/AuthenticatedImage.js';
+import CarSilhouette from './CarSilhouette.js';
+
+const CoverPhoto = ({ photoId }) => (
+  <AuthenticatedImage source={useThumbnailSource(photoId)} style={StyleSheet.absoluteFill} />
+);
+const MemoizedCoverPhoto = memo(CoverPhoto);
+
+/** The cover photo over the silhouette, which shows while the photo is absent or loading. */
+const VehicleThumbnail = ({ vehicle: { colour, coverPhotoId }, size = 84, style }) => (
+  <View aria-hidden style={[styles.frame, { width: size, height: size }, style]}>
+    <CarSilhouette colour={colour} />
+    {coverPhotoId ? <MemoizedCoverPhoto photoId={coverPhotoId} /> : null}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderRadius: RADII.md },
+});
+
+export default VehicleThumbnail;

@@ -1,0 +1,17 @@
+import { joinCaption } from '@keyrail/domain/formatting';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { formatPlateText } from '../utils/plateText.js';
+import { useVehicle } from './useVehicles.js';
+
+/** Titles the browser tab with the screen's name, after the plate of the car that it shows. */
+export const useDocumentTitle = (screenTitle, vehicleId) => {
+  const navigation = useNavigation();
+  const vehicle = useVehicle(vehicleId);
+  const title = joinCaption([vehicle && formatPlateText(vehicle), screenTitle]);
+
+  useEffect(() => {
+    navigation.setOptions({ title });
+  }, [navigation, title]);
+};
