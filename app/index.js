@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+
+import App from './src/App.js';
+import { createServices } from './src/services/createServices.js';
+import { registerServiceWorker } from './src/services/serviceWorker';
+
+const services = createServices();
+
+registerRootComponent(() => <App services={services} />);
+registerServiceWorker();

@@ -1,0 +1,46 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { Platform, StyleSheet } from 'react-native';
+
+import { COLORS, SIZES } from '../constants/theme.js';
+import { useBreakpoint } from '../hooks/useBreakpoint.js';
+import DrawerContent from './DrawerContent.js';
+import DrawerScreenLayout from './DrawerScreenLayout.js';
+import { listScreens } from './screens.js';
+
+const Drawer = createDrawerNavigator();
+
+// A browser's Back retraces every step. Android's visits each section at most once.
+const BACK_BEHAVIOR = Platform.select({ web: 'fullHistory', default: 'history' });
+
+const renderDrawerContent = (contentProps) => <DrawerContent {...contentProps} />;
+
+const renderDrawerScreenLayout = (layoutProps) => <DrawerScreenLayout {...layoutProps} />;
+
+const DrawerNavigator = () => {
+  const { isDesk } = useBreakpoint();
+
+  return (
+    <Drawer.Navigator
+      backBehavior={BACK_BEHAVIOR}
+      drawerContent={renderDrawerContent}
+      screenLayout={renderDrawerScreenLayout}
+      screenOptions={{
+        headerShown: false,
+        drawerType: isDesk ? 'permanent' : 'front',
+        drawerStyle: [styles.drawer, { width: isDesk ? SIZES.drawer : SIZES.slidingDrawer }],
+        overlayColor: COLORS.backdrop,
+        overlayAccessibilityLabel: 'Close menu',
+      }}
+    >
+      {listScreens('drawer').map(({ name, component }) => (
+        <Drawer.Screen key={name} name={name} component={component} />
+      ))}
+    </Drawer.Navigator>
+  );
+};
+
+const styles = StyleSheet.create({
+  drawer: { borderRightWidth: 0, backgroundColor: COLORS.primary },
+});
+
+export default DrawerNavigator;

@@ -1,0 +1,128 @@
+import { ROUTES } from '../constants/routes.js';
+import SignInScreen from '../screens/auth/SignInScreen.js';
+import NotFoundScreen from '../screens/common/NotFoundScreen.js';
+
+/**
+ * Every screen of the app. `placement` is one of:
+ * - 'session': shown instead of the workspace while the session has one of its `statuses`.
+ * - 'drawer': a top-level section, listed in the menu if it has an `icon`.
+ * - 'stack': pushed above the drawer. The menu highlights its `section`.
+ * A role that lacks a screen's `permission` gets no menu item and a not-allowed state.
+ */
+const SCREENS = [
+  {
+    name: ROUTES.signIn,
+    component: SignInScreen,
+    placement: 'session',
+    statuses: ['signedOut'],
+    path: 'sign-in',
+    title: 'Sign in',
+  },
+  {
+    name: ROUTES.stock,
+    placement: 'drawer',
+    path: 'stock/:vehicleId?',
+    title: 'Stock',
+    icon: 'directions-car',
+  },
+  {
+    name: ROUTES.myTasks,
+    placement: 'drawer',
+    path: 'tasks',
+    title: 'My tasks',
+    icon: 'checklist',
+  },
+  {
+    name: ROUTES.approvals,
+    placement: 'drawer',
+    path: 'approvals',
+    title: 'Approvals',
+    icon: 'verified',
+    permission: 'viewApprovals',
+  },
+  {
+    name: ROUTES.keys,
+    placement: 'drawer',
+    path: 'keys',
+    title: 'Keys',
+    icon: 'vpn-key',
+  },
+  {
+    name: ROUTES.overview,
+    placement: 'drawer',
+    path: 'overview',
+    title: 'Overview',
+    icon: 'insights',
+    permission: 'viewOverview',
+  },
+  {
+    name: ROUTES.team,
+    placement: 'drawer',
+    path: 'team',
+    title: 'Team',
+    icon: 'group',
+    permission: 'managePeople',
+  },
+  {
+    name: ROUTES.settings,
+    placement: 'drawer',
+    path: 'settings',
+    title: 'Settings',
+    icon: 'settings',
+  },
+  {
+    name: ROUTES.notFound,
+    component: NotFoundScreen,
+    placement: 'drawer',
+    path: '*',
+    title: 'Page not found',
+  },
+  {
+    name: ROUTES.vehicle,
+    placement: 'stack',
+    section: ROUTES.stock,
+    path: 'stock/:vehicleId',
+    title: 'Vehicle',
+  },
+  {
+    name: ROUTES.editVehicle,
+    placement: 'stack',
+    section: ROUTES.stock,
+    path: 'stock/:vehicleId/edit',
+    title: 'Edit',
+    permission: 'editVehicle',
+  },
+  {
+    name: ROUTES.checkIn,
+    placement: 'stack',
+    section: ROUTES.stock,
+    path: 'check-in',
+    title: 'Check in',
+    permission: 'checkIn',
+  },
+  {
+    name: ROUTES.import,
+    placement: 'stack',
+    section: ROUTES.stock,
+    path: 'import',
+    title: 'Import',
+    permission: 'importStock',
+  },
+  {
+    name: ROUTES.inbox,
+    placement: 'stack',
+    path: 'inbox',
+    title: 'Inbox',
+  },
+  {
+    name: ROUTES.unsent,
+    placement: 'stack',
+    path: 'unsent',
+    title: 'Unsent changes',
+  },
+].filter((screen) => screen.component);
+
+export const listScreens = (placement) =>
+  SCREENS.filter((screen) => screen.placement === placement);
+
+export const findScreen = (routeName) => SCREENS.find(({ name }) => name === routeName);

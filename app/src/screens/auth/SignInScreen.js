@@ -1,0 +1,41 @@
+import { useContext, useState } from 'react';
+
+import Notice from '../../components/feedback/Notice.js';
+import AuthLayout from '../../components/layout/AuthLayout.js';
+import { SignInExtrasContext } from '../../context/SignInExtrasContext.js';
+import { useSession } from '../../hooks/useSession.js';
+import CodeForm from './CodeForm.js';
+import EmailForm from './EmailForm.js';
+
+const SignInScreen = () => {
+  const { hasExpired } = useSession();
+  const extras = useContext(SignInExtrasContext);
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  const handleCodeSent = (normalizedEmail) => {
+    setEmail(normalizedEmail);
+    setIsCodeSent(true);
+  };
+
+  if (isCodeSent) {
+    return (
+      <AuthLayout title="Check your email" subtitle={`We sent a 6-digit code to ${email}`}>
+        <CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
+        {extras}
+      </AuthLayout>
+    );
+  }
+
+  return (
+    <AuthLayout title="Keyrail" subtitle="Every car, key and job in one place">
+      {hasExpired && (
+        <Notice message="You’ve been signed out. Sign in again, and any unsent work will be sent." />
+      )}
+      <EmailForm initialEmail={email} onCodeSent={handleCodeSent} />
+      {extras}
+    </AuthLayout>
+  );
+};
+
+export default SignInScreen;
