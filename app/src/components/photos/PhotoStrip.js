@@ -1,0 +1,101 @@
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '../../constants/theme.js';
+import AddPhotoTile, { listAddPhotoTiles } from './AddPhotoTile.js';
+import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
+import PhotoTile from './PhotoTile.js';
+import PhotoViewer from './PhotoViewer.js';
+
+// Tall enough for the camera and library tiles to stack beside a full row.
+const TILE_HEIGHT = 2 * SIZES.touchTarget + SPACING.sm;
+const TILE_WIDTH = 120;
+const ITEM_WIDTH = TILE_WIDTH + SPACING.sm;
+
+const getItemLayout = (_photos, index) => ({
+  index,
+  length: ITEM_WIDTH,
+  offset: ITEM_WIDTH * index,
+});
+
+/** The index of the first failed photo, else of the first unsent one, else -1. */
+const findPriorityIndex = (photos) => {
+  const failedIndex = photos.findIndex(({ uploadState }) => uploadState === 'failed');
+  if (failedIndex !== -1) return failedIndex;
+  return photos.findIndex(({ uploadState }) => ['queued', 'uploading'].includes(uploadState));
+};
+
+/**
+ * One scrolling row, which mounts only the tiles near the screen. `photoInput`, a result of
+ * usePhotoInput, adds the camera and library tiles. Other props go to PhotoViewer.
+ */
+const PhotoStrip = ({ photos, photoInput, label = 'Photos', ...viewerProps }) => {
+  const listRef = useRef(null);
+  const [viewerIndex, setViewerIndex] = useState(null);
+  const addTiles = listAddPhotoTiles(photoInput);
+  const priorityIndex = findPriorityIndex(photos);
+
+  useEffect(() => {
+    if (priorityIndex === -1) return;
+    listRef.current.scrollToOffset({ offset: ITEM_WIDTH * Math.max(0, priorityIndex - 1) });
+  }, [priorityIndex]);
+
+  return (
+    <View role="group" aria-label={label} style={styles.strip}>
+      <FlatList
+        ref={listRef}
+        horizontal
+        data={photos}
+        keyExtractor={getPhotoKey}
+        getItemLayout={getItemLayout}
+        initialNumToRender={8}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        renderItem={({ item: photo, index }) => (
+          <PhotoTile
+            photo={photo}
+            label={formatPhotoPosition(index, photos.length)}
+            onPress={() => setViewerIndex(index)}
+            style={styles.tile}
+          />
+        )}
+      />
+      {addTiles.length > 0 && (
+        <View style={styles.addTiles}>
+          {addTiles.map((tileProps) => (
+            <AddPhotoTile key={tileProps.label} {...tileProps} style={styles.addTile} />
+          ))}
+        </View>
+      )}
+      {photoInput?.dialog}
+      {viewerIndex !== null && (
+        <PhotoViewer
+          photos={photos}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+          {...viewerProps}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row' },
+  list: { flexGrow: 0, flexShrink: 1 },
+  tile: { width: TILE_WIDTH, height: TILE_HEIGHT, marginRight: SPACING.sm },
+  addTiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexBasis: SIZES.touchTarget,
+    alignContent: 'stretch',
+    gap: SPACING.sm,
+    maxWidth: TILE_WIDTH + ITEM_WIDTH,
+    height: TILE_HEIGHT,
+  },
+  addTile: { flexGrow: 1, flexBasis: SIZES.touchTarget },
+});
+
+export default PhotoStrip;

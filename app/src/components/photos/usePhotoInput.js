@@ -1,0 +1,64 @@
+import { LIMITS } from '@keyrail/domain/constants';
+import { formatCount } from '@keyrail/domain/formatting';
+import { useState } from 'react';
+
+import { useAction } from '../../hooks/useAction.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import { usePhotoCapture } from '../../hooks/usePhotoCapture.js';
+import { showErrorToast, showToast } from '../../utils/toast.js';
+import CameraDeniedDialog from './CameraDeniedDialog.js';
+
+const NO_ROOM_MESSAGE = 'There’s no room for more photos. Remove one first.';
+
+/** One message for everything that was left out of a capture, or an empty string. */
+const describeSkippedPhotos = ({ errors, overLimitCount }) => {
+  const messages = [...new Set(errors.map(({ message }) => message))];
+  if (overLimitCount > 0) {
+    messages.push(`There was no room for ${formatCount(overLimitCount, 'more photo')}.`);
+  }
+  return messages.join(' ');
+};
+
+/**
+ * The camera and the photo library, with their failures shown as toasts. Calls `onPhotos` with at
+ * most `limit` captured photos. The caller renders `dialog`, which opens if the camera is denied.
+ */
+export const usePhotoInput = ({ destination, limit = 1, onPhotos }) => {
+  const photoCapture = usePhotoCapture(destination);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+
+  const capture = useAction(
+    async (launchPicker) => {
+      if (limit <= 0) return showToast(NO_ROOM_MESSAGE, { type: 'error' });
+      const result = await launchPicker();
+      // The dialog closes only now, because iOS dismisses a picker with the modal that opened it.
+      setIsCameraDenied(result.isCameraDenied);
+      if (result.photos.length > 0) await onPhotos(result.photos);
+      const skippedMessage = describeSkippedPhotos(result);
+      if (skippedMessage) showToast(skippedMessage, { type: 'error' });
+    },
+    { onError: showErrorToast },
+  );
+
+  const takePhoto = () => capture.run(photoCapture.takePhoto);
+  const pickPhotos = () => capture.run(() => photoCapture.pickPhotos(limit));
+  const dialog = isCameraDenied ? (
+    <CameraDeniedDialog onPickPhotos={pickPhotos} onClose={() => setIsCameraDenied(false)} />
+  ) : null;
+
+  return { takePhoto, pickPhotos, isBusy: capture.isBusy, isFull: limit <= 0, dialog };
+};
+
+/** A photo input that queues its photos on `vehicle`, or on its task of type `taskType`. */
+export const useVehiclePhotoInput = (vehicle, taskType) => {
+  const { addPhotos } = useCommands();
+
+  return usePhotoInput({
+    destination: { vehicleId: vehicle.id, taskType },
+    limit: LIMITS.photosPerVehicle - vehicle.photoCount,
+    onPhotos: async (photos) => {
+      await addPhotos(vehicle.id, photos, taskType);
+      showToast(`${formatCount(photos.length, 'photo')} added`);
+    },
+  });
+};
