@@ -1,3 +1,5 @@
+import { formatUkDate } from './time.js';
+
 const MEGABYTE = 1024 * 1024;
 
 export const SPREADSHEET_LIMITS = {
@@ -42,3 +44,5 @@ export const SPREADSHEET_MIME_TYPES = {
 };
 
 export const DATE_ORDER_LABELS = { dayFirst: 'Day first', monthFirst: 'Month first' };
+
+export const buildExportFileName = (format, time) => `Stock ${formatUkDate(time)}.${format}`;

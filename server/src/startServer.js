@@ -40,7 +40,11 @@ export const startServer = async ({ settings, services = {} }) => {
     // The listener stops first: that answers the held polls, which the HTTP server waits for.
     await context.changeListener.stop();
     await Promise.all([httpServer?.stop(), scheduler.stop()]);
-    await Promise.all([context.ocr?.close(), context.database.close()]);
+    await Promise.all([
+      context.ocr?.close(),
+      context.spreadsheets.close(),
+      context.database.close(),
+    ]);
   };
   const stop = () => (stopPromise ??= releaseResources());
 

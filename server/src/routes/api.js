@@ -7,6 +7,7 @@ import { parseJsonBody } from '../middleware/jsonBody.js';
 import accountRoutes from './accountRoutes.js';
 import lookupRoutes from './lookupRoutes.js';
 import photoRoutes from './photoRoutes.js';
+import spreadsheetRoutes from './spreadsheetRoutes.js';
 import teamRoutes from './teamRoutes.js';
 import vehicleRoutes from './vehicleRoutes.js';
 
@@ -24,5 +25,6 @@ router.use(teamRoutes);
 router.use(vehicleRoutes);
 router.use(photoRoutes);
 router.use(lookupRoutes);
+router.use(spreadsheetRoutes);
 
 export default router;

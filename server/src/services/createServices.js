@@ -2,6 +2,7 @@ import { createLogger } from './logger.js';
 import { createMailer } from './mailer.js';
 import { createDatabaseMediaStore } from './mediaStore.js';
 import { createRegistry } from './registry/createRegistry.js';
+import { createSpreadsheets } from './spreadsheets/createSpreadsheets.js';
 
 const SYSTEM_CLOCK = { now: () => new Date() };
 
@@ -17,6 +18,7 @@ export const createServices = (settings, overrides) => {
     mailer: createMailer(settings),
     mediaStore: createDatabaseMediaStore(),
     registry: createRegistry({ dvla: settings.dvla, dvsa: settings.dvsa, clock, logger }),
+    spreadsheets: createSpreadsheets(),
     ...overrides,
   };
 };

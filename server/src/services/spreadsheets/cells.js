@@ -1,3 +1,4 @@
+import { LIMITS } from '@keyrail/domain/constants';
 import { joinCaption } from '@keyrail/domain/formatting';
 import { SPREADSHEET_LIMITS } from '@keyrail/domain/spreadsheets';
 
@@ -9,10 +10,14 @@ export const MAX_READ_ROW_COUNT = SPREADSHEET_LIMITS.rowCount + 2 * HEADER_SEARC
 
 export const MAX_COLUMN_COUNT = 500;
 
+/** Twice the longest value that is stored. */
+const MAX_CELL_LENGTH = 2 * LIMITS.notesLength;
 const MAX_QUOTED_LENGTH = 40;
 const MAX_SUMMARY_LENGTH = 100;
 const PLACEHOLDER_PATTERN =
   /^([-–—?.*_\s]*|n\/?a|none|nil|null|nan|tb[acd]|unknown|not (known|recorded)|#(n\/a|ref!|value!|name\?|div\/0!|num!|null!))$/i;
+
+export const truncateCell = (cell) => cell.slice(0, MAX_CELL_LENGTH);
 
 export const isFilled = (cell) => /\S/.test(cell);
 

@@ -6,9 +6,10 @@ import { findTable } from './layout/findTable.js';
 import { applyMappingOverrides } from './layout/mapColumns.js';
 import { listNotices } from './notices.js';
 import { readSheets } from './reading/readSheets.js';
-import { detectDateOrder } from './values/dates.js';
+import { detectDateOrder, formatUkDay } from './values/dates.js';
 import { readRow } from './values/readRow.js';
 import { getInterpretedTexts, getLiteralTexts } from './values/rowTexts.js';
+import { formatCsvRecord } from './writing/formatCsv.js';
 import { EXPORT_HEADINGS } from './writing/stockColumns.js';
 
 /** Returns what the readers of values need to know about a field's column as a whole. */
@@ -36,12 +37,18 @@ const describeLayout = (table) => ({
   mapping: table.mapping,
 });
 
+/** What a report needs if the row is skipped. It is formatted here, off the main thread. */
+const describeSource = ({ cells }) => ({
+  summary: summarizeCells(cells),
+  csvRecord: formatCsvRecord(cells),
+});
+
 /**
  * Reads a stock file, without reference to the vehicles already in stock.
  *
  * @param options `{ sheet?, headerLine?, dateOrder?, mapping, stage }`, over what is detected.
  * @param now The current time in epoch milliseconds.
- * @returns `{ layout, notices, rows: [{ line, cells, fields, arrivedAt, problems }] }`
+ * @returns `{ layout, notices, rows: [{ line, source, fields, arrivedAt, problems }] }`
  */
 export const readStockFile = async (buffer, options, now) => {
   const detectedTable = findTable(await readSheets(buffer), {
@@ -54,7 +61,7 @@ export const readStockFile = async (buffer, options, now) => {
 
   const mapping = applyMappingOverrides(detectedTable.mapping, options.mapping, columns);
   const table = { ...detectedTable, mapping };
-  const settings = { defaultStage: options.stage, now };
+  const settings = { defaultStage: options.stage, now, today: formatUkDay(now) };
   const columnsByField = Object.fromEntries(
     Object.keys(IMPORT_FIELD_LABELS).map((field) => [
       field,
@@ -67,6 +74,10 @@ export const readStockFile = async (buffer, options, now) => {
   return {
     layout: { ...describeLayout(table), dateOrder: columnsByField.arrivedAt.dateOrder },
     notices: listNotices(table, columnsByField),
-    rows: rows.map((row) => ({ ...row, ...readRow(row, context) })),
+    rows: rows.map((row) => ({
+      line: row.line,
+      source: describeSource(row),
+      ...readRow(row, context),
+    })),
   };
 };

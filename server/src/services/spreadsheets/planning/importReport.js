@@ -1,16 +1,15 @@
-import { summarizeCells } from '../cells.js';
 import { hasIdentifierColumn } from '../layout/mapColumns.js';
-import { formatCsv } from '../writing/formatCsv.js';
+import { formatCsvRecord, joinCsvRecords } from '../writing/formatCsv.js';
 
 const isSkipped = ({ action }) => action === 'skip';
 
 /** A skipped row has no vehicle, so it is shown by its `text`. */
-const reportRow = ({ line, action, vehicle, problems, cells }) => ({
+const reportRow = ({ line, action, vehicle, problems, source }) => ({
   line,
   action,
   vehicle,
   problems,
-  ...(vehicle === null && { text: summarizeCells(cells) }),
+  ...(vehicle === null && { text: source.summary }),
 });
 
 const explainEmptyImport = (mapping) =>
@@ -20,9 +19,12 @@ const explainEmptyImport = (mapping) =>
 
 /** The rows keep their own headings, so the file can be corrected and imported as it is. */
 const formatSkippedRows = (columns, skippedRows) =>
-  formatCsv([
-    ['Line', 'Why it was skipped', ...columns],
-    ...skippedRows.map(({ line, problems, cells }) => [line, problems.join(' '), ...cells]),
+  joinCsvRecords([
+    formatCsvRecord(['Line', 'Why it was skipped', ...columns]),
+    ...skippedRows.map(
+      ({ line, problems, source }) =>
+        `${formatCsvRecord([line, problems.join(' ')])},${source.csvRecord}`,
+    ),
   ]);
 
 /** The response body of `POST /imports`. */

@@ -44,8 +44,8 @@ const dryRunCommand = (command, context, problems = []) => {
   }
 };
 
-const planRow = ({ line, cells, fields, arrivedAt, problems }, stock, context) => {
-  if (!fields) return { line, cells, action: 'skip', vehicle: null, problems };
+const planRow = ({ line, source, fields, arrivedAt, problems }, stock, context) => {
+  if (!fields) return { line, source, action: 'skip', vehicle: null, problems };
 
   const dryRun = dryRunCommand(
     { type: 'importVehicle', vehicleId: randomUUID(), madeAt: arrivedAt, fields },
@@ -57,7 +57,7 @@ const planRow = ({ line, cells, fields, arrivedAt, problems }, stock, context) =
   );
   return {
     line,
-    cells,
+    source,
     action: 'create',
     command: dryRun.command,
     vehicle,
@@ -75,7 +75,7 @@ const rejectDuplicate = (row, stock) => {
  *
  * @param storedVehicles Every live or archived vehicle that shares an identifier or key with a row.
  * @param context `{ actor, receivedAt, locations }`, as for applyCommand.
- * @returns `[{ line, cells, action, vehicle, problems, command? }]`
+ * @returns `[{ line, source, action, vehicle, problems, command? }]`
  */
 export const planImport = async (rows, storedVehicles, context) => {
   const stock = createStockIndex(storedVehicles);

@@ -7,6 +7,7 @@ import {
   isFilled,
   MAX_COLUMN_COUNT,
   MAX_READ_ROW_COUNT,
+  truncateCell,
 } from '../cells.js';
 import { createRowLimitError, createUnreadableFileError } from '../fileErrors.js';
 import { unescapeFormula } from '../formulaEscape.js';
@@ -58,7 +59,10 @@ export const readDelimitedRows = (buffer) => {
       );
     }
     if (isFilled(rowText)) {
-      rows.push({ line, cells: cells.slice(0, MAX_COLUMN_COUNT).map(unescapeFormula) });
+      rows.push({
+        line,
+        cells: cells.slice(0, MAX_COLUMN_COUNT).map(truncateCell).map(unescapeFormula),
+      });
     }
     if (rows.length > MAX_READ_ROW_COUNT) throw createRowLimitError();
     line += 1 + countLineBreaks(rowText);

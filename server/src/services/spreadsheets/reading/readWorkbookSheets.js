@@ -1,12 +1,12 @@
 import { KeyrailError } from '@keyrail/domain/errors';
 import readExcelFile from 'read-excel-file/node';
-import { formatCell, isFilled } from '../cells.js';
+import { formatCell, isFilled, truncateCell } from '../cells.js';
 import { createUnreadableFileError } from '../fileErrors.js';
-import { assertWorkbookLimits } from './workbookLimits.js';
+import { assertTextSize, assertWorkbookLimits } from './workbookLimits.js';
 
 const listFilledRows = (grid) =>
   grid.flatMap((values, index) => {
-    const cells = values.map(formatCell);
+    const cells = values.map(formatCell).map(truncateCell);
     return cells.some(isFilled) ? [{ line: index + 1, cells }] : [];
   });
 
@@ -15,6 +15,7 @@ export const readWorkbookSheets = async (buffer) => {
   try {
     await assertWorkbookLimits(buffer);
     const sheets = await readExcelFile(buffer);
+    assertTextSize(sheets);
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: listFilledRows(data) }));
   } catch (error) {
     if (error instanceof KeyrailError) throw error;

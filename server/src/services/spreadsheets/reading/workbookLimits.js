@@ -22,21 +22,27 @@ const visitEntries = async (buffer, visitEntry) => {
   });
 };
 
-/** Checks each declared size, then counts the inflated bytes, since a header can understate them. */
+const assertUnpackedBytes = (byteCount) => {
+  if (byteCount > SPREADSHEET_LIMITS.unpackedBytes) {
+    throw createTooLargeError('This workbook unpacks to more than the limit of 200 MB.');
+  }
+};
+
+/** Counts inflated bytes too, since a header can understate its size. Streamed entries declare 0. */
 const assertUnpackedSize = async (buffer) => {
   let totalBytes = 0;
-  const assertRoomFor = (byteCount) => {
-    if (totalBytes + byteCount > SPREADSHEET_LIMITS.unpackedBytes) {
-      throw createTooLargeError('This workbook unpacks to more than the limit of 200 MB.');
-    }
-  };
   await visitEntries(buffer, async (entry) => {
     const declaredBytes = entry.vars.uncompressedSize;
     let inflatedBytes = 0;
-    assertRoomFor(declaredBytes);
+    assertUnpackedBytes(totalBytes + declaredBytes);
     for await (const chunk of entry) {
       inflatedBytes += chunk.length;
-      assertRoomFor(inflatedBytes);
+      assertUnpackedBytes(totalBytes + inflatedBytes);
+      if (declaredBytes > 0 && inflatedBytes > declaredBytes) {
+        throw createTooLargeError(
+          'This workbook unpacks to more than it says. The limit is 200 MB.',
+        );
+      }
     }
     totalBytes += Math.max(declaredBytes, inflatedBytes);
   });
@@ -101,4 +107,10 @@ const assertGridSize = async (buffer) => {
 export const assertWorkbookLimits = async (buffer) => {
   await assertUnpackedSize(buffer);
   await assertGridSize(buffer);
+};
+
+/** A workbook stores a repeated text once, so its cells can hold far more than its XML does. */
+export const assertTextSize = (sheets) => {
+  const values = sheets.flatMap(({ data }) => data.flat());
+  assertUnpackedBytes(values.reduce((total, value) => total + (value?.length ?? 0), 0));
 };

@@ -1,5 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-import { DAY_MS, UK_TIME_ZONE } from '@keyrail/domain/time';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { DAY_MS, HOUR_MS, MINUTE_MS, UK_TIME_ZONE } from '@keyrail/domain/time';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
@@ -30,6 +30,12 @@ const SERIAL_DATE_PATTERN = /^[2-6]\d{4}(\.\d+)?$/;
 const NUMERIC_DATE_PATTERN = /^(\d{1,2})[-/. ](\d{1,2})[-/. ]\d{2}/;
 const TIME_PATTERN = /[T ](\d{1,2}):(\d\d)(?::(\d\d))?(?:\.\d+)? ?([ap]m)?(Z|[+-]\d\d:?\d\d)?$/i;
 
+const formatDay = (day) => lightFormat(day, 'yyyy-MM-dd');
+
+export const getUkOffsetMs = (time) => tzOffset(UK_TIME_ZONE, new Date(time)) * MINUTE_MS;
+
+export const formatUkDay = (time) => formatDay(new TZDate(time, UK_TIME_ZONE));
+
 const normalizeDateText = (text) =>
   text
     .replace(TIME_PATTERN, '')
@@ -59,12 +65,13 @@ const parseTimeOfDay = (text) => {
   return time.every((part) => part === 0) ? DEFAULT_TIME : time;
 };
 
-/** Returns epoch milliseconds. A time without an offset is UK time. */
+/** Returns epoch milliseconds. A time without an offset is UK time, and BST if it could be either. */
 const getInstant = (text, day) => {
   const hasOffset = Boolean(TIME_PATTERN.exec(text)?.[5]);
   if (hasOffset && !Number.isNaN(Date.parse(text))) return Date.parse(text);
   const dateParts = [day.getFullYear(), day.getMonth(), day.getDate()];
-  return new TZDate(...dateParts, ...parseTimeOfDay(text), UK_TIME_ZONE).getTime();
+  const wallClockTime = Date.UTC(...dateParts, ...parseTimeOfDay(text));
+  return wallClockTime - getUkOffsetMs(wallClockTime - HOUR_MS);
 };
 
 /** Returns 'dayFirst' or 'monthFirst' when `text` can only be read one way, otherwise null. */
@@ -91,7 +98,7 @@ export const detectDateOrder = (texts) => {
 export const readDate = (text, column) => {
   const day = parseDay(text, column);
   return day
-    ? { value: lightFormat(day, 'yyyy-MM-dd') }
+    ? { value: formatDay(day) }
     : { problem: `${column.heading} ${quoteCell(text)} is not a date, so it is left out.` };
 };
 
@@ -102,8 +109,7 @@ export const readArrivalTime = (text, column) => {
   });
   if (!day) return reject('is not a day, month and year');
   if (day.getFullYear() < MIN_ARRIVAL_YEAR) return reject('is too long ago');
-  const today = lightFormat(new TZDate(column.now, UK_TIME_ZONE), 'yyyy-MM-dd');
-  if (lightFormat(day, 'yyyy-MM-dd') > today) return reject('is in the future');
+  if (formatDay(day) > column.today) return reject('is in the future');
   return { value: new Date(Math.min(getInstant(text, day), column.now)).toISOString() };
 };
 

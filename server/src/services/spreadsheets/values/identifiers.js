@@ -14,7 +14,6 @@ const SHORT_NUMBER_PATTERN = /^\d{1,5}$/;
 
 /** Some makers identify a car by the last seven or eight characters of its VIN. */
 const VIN_ENDING_PATTERN = /^[A-HJ-NPR-Z0-9]{4,5}\d{3}$/;
-const UNREGISTERED_PATTERN = /^(NEW(CAR)?|UNREG(ISTERED)?|NOTREG(ISTERED)?|NOREG|NOPLATES?|0)$/;
 const MISSING_CHASSIS_PATTERN = /^(0|[A-Z]{1,8})$/;
 
 const hasUkLayout = (mark) => formatVrm(mark) !== mark;
@@ -50,7 +49,7 @@ const readChassis = (text) => {
 /** A list with one identifier column puts the VIN of an unregistered car in it. */
 const readMark = (text) => {
   const mark = normalizeIdentifier(text).replaceAll('-', '');
-  if (mark === '' || UNREGISTERED_PATTERN.test(mark)) return {};
+  if (mark === '') return {};
   if (VIN_PATTERN.test(mark)) return readChassis(mark);
   const result = vrmSchema.safeParse(mark);
   return result.success

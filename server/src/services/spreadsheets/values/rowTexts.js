@@ -9,6 +9,9 @@ const FREE_TEXT_FIELDS = ['make', 'model', 'colour', 'conditionNotes'];
 /** Longer than any valid single-line value. It bounds the time that parsing a cell can take. */
 const MAX_TOKEN_LENGTH = 200;
 
+const UNREGISTERED_PATTERN = /^(new( car)?|(un-?|not )reg(istered)?|no (reg|plates?)|0)$/i;
+const NO_KEY_PATTERN = /^(no( keys?)?|missing|lost)$/i;
+
 const mapFields = (row, columnsByField, getText) =>
   Object.fromEntries(
     Object.keys(IMPORT_FIELD_LABELS).map((field) => {
@@ -40,8 +43,9 @@ export const getInterpretedTexts = (row, columnsByField) => {
   return {
     ...texts,
     ...completeVehicleName(texts),
+    vrm: texts.vrm.replace(UNREGISTERED_PATTERN, ''),
     fuelType: expandFuelCode(texts.fuelType),
-    keyNumber: texts.keyNumber.replace(/^(no( keys?)?|missing|lost)$|(?<=^\d+)\.0+$/i, ''),
+    keyNumber: texts.keyNumber.replace(NO_KEY_PATTERN, '').replace(/^(\d+)\.0+$/, '$1'),
     mileageUnit: texts.mileageUnit.replace(/^k$/i, 'km'),
   };
 };

@@ -1,12 +1,11 @@
-import { tzOffset } from '@date-fns/tz';
 import { STAGE_LABELS, TASK_TYPE_LABELS } from '@keyrail/domain/labels';
 import { IMPORT_FIELD_LABELS } from '@keyrail/domain/spreadsheets';
 import { listOpenTasks } from '@keyrail/domain/tasks';
-import { DAY_MS, getElapsedMs, MINUTE_MS, UK_TIME_ZONE } from '@keyrail/domain/time';
+import { DAY_MS, getElapsedMs } from '@keyrail/domain/time';
+import { getUkOffsetMs } from '../values/dates.js';
 
 /** A spreadsheet has no time zones, so a Date cell holds UK wall-clock time in its UTC fields. */
-const toUkWallClock = (time) =>
-  new Date(Date.parse(time) + tzOffset(UK_TIME_ZONE, new Date(time)) * MINUTE_MS);
+const toUkWallClock = (time) => new Date(Date.parse(time) + getUkOffsetMs(time));
 
 const createColumn = (field, type, width, getValue = (vehicle) => vehicle[field]) => ({
   heading: IMPORT_FIELD_LABELS[field],

@@ -1,5 +1,5 @@
 import writeExcelFile from 'write-excel-file/node';
-import { formatCsv } from './formatCsv.js';
+import { formatCsvRecord, joinCsvRecords } from './formatCsv.js';
 import { EXPORT_COLUMNS, EXPORT_HEADINGS } from './stockColumns.js';
 
 /** `@` is Excel's Text format, which keeps `004729` as text even when the cell is edited. */
@@ -18,7 +18,7 @@ const createValueCell = (value, index) => {
 };
 
 const WRITERS = {
-  csv: (rows) => Buffer.from(formatCsv([EXPORT_HEADINGS, ...rows])),
+  csv: (rows) => Buffer.from(joinCsvRecords([EXPORT_HEADINGS, ...rows].map(formatCsvRecord))),
   xlsx: (rows) =>
     writeExcelFile(
       [EXPORT_HEADINGS.map(createHeadingCell), ...rows.map((row) => row.map(createValueCell))],
@@ -26,7 +26,10 @@ const WRITERS = {
         sheet: 'Stock',
         columns: EXPORT_COLUMNS.map(({ width }) => ({ width })),
         stickyRowsCount: 1,
-        autoFilter: true,
+        autoFilter: {
+          from: { row: 1, column: 1 },
+          to: { row: rows.length + 1, column: EXPORT_COLUMNS.length },
+        },
         orientation: 'landscape',
       },
     ).toBuffer(),
