@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
@@ -7,8 +8,12 @@ import { setSecurityHeaders } from './middleware/securityHeaders.js';
 import { serveWebApp } from './middleware/webApp.js';
 import apiRoutes from './routes/api.js';
 
-// A poll that carries one or two vehicles costs more to compress than to send.
-const COMPRESSION_THRESHOLD_BYTES = 8192;
+const COMPRESSION_OPTIONS = {
+  // A poll that carries one or two vehicles costs more to compress than to send.
+  threshold: 8192,
+  // A 64 kB window, not the default 4 MB, since every device may reload its stock at once.
+  brotli: { params: { [zlibConstants.BROTLI_PARAM_LGWIN]: 16 } },
+};
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 /** The Express application: the API under /api, and the built web app everywhere else. */
@@ -21,7 +26,7 @@ export const createApp = (context) => {
   app.disable('x-powered-by');
 
   app.use(setSecurityHeaders(settings));
-  app.use(compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
+  app.use(compression(COMPRESSION_OPTIONS));
   if (settings.corsOrigins.length > 0) {
     app.use(
       cors({
