@@ -1,18 +1,35 @@
 import { spawn } from 'node:child_process';
+import { cpSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { setTimeout as delay } from 'node:timers/promises';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+const PUBLIC_DIRECTORY = '.data/public';
 const RETRY_INTERVAL_MS = 250;
 
+const EXPO_ENVIRONMENT = {
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY,
+  // Without this Expo downloads a desktop debugger at start, and advertises itself over Bonjour.
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
 /** Starts Expo on the development entry point. `hostType` is 'localhost' or 'lan'. */
-export const spawnExpo = (hostType, port, environment) =>
-  spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--host', hostType, '--port', String(port)], {
+export const spawnExpo = (hostType, port, environment) => {
+  // Expo refuses a public directory outside its project, so the app's HTML template is copied in.
+  cpSync(new URL('../app/public', import.meta.url), new URL(PUBLIC_DIRECTORY, import.meta.url), {
+    recursive: true,
+  });
+
+  const cliArguments = [EXPO_CLI_PATH, 'start', '--host', hostType, '--port', String(port)];
+  return spawn(process.execPath, cliArguments, {
     cwd: import.meta.dirname,
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...environment },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
     // Expo shows its QR code and reads its keyboard shortcuts only when it has the terminal.
     stdio: 'inherit',
   });
+};
 
 const fetchWhenListening = async (url) => {
   for (;;) {

@@ -1,9 +1,8 @@
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
-import getPort, { portNumbers } from 'get-port';
-import { lanNetwork } from 'lan-network';
 import { dropDatabase, hasDatabase, SetupError } from './database.js';
 import { buildWebBundle, spawnExpo } from './expoServer.js';
+import { findFreeAddress, resolveNetwork } from './network.js';
 import { getMediaDirectory, startDevApi } from './server/devApi.js';
 import { createDemoDatabase, getDevDatabaseName } from './server/devDatabase.js';
 import { startToolsServer } from './server/toolsServer.js';
@@ -19,28 +18,9 @@ const parseOptions = () => {
   }
 };
 
-const getLanAddress = async () => {
-  const { address, internal } = await lanNetwork();
-  if (internal) throw new SetupError('No local network was found. Connect to one, or omit --lan.');
-  return address;
-};
-
-/** `hostname` goes in URLs, and `listenHost` is the interface that the servers bind. */
-const resolveNetwork = async ({ lan }) =>
-  lan
-    ? { hostType: 'lan', hostname: await getLanAddress(), listenHost: '0.0.0.0' }
-    : { hostType: 'localhost', hostname: 'localhost', listenHost: '127.0.0.1' };
-
-const findFreeAddress = async ({ hostname }, preferredPort) => {
-  const port = await getPort({ port: portNumbers(preferredPort, preferredPort + 50) });
-  return { port, url: `http://${hostname}:${port}` };
-};
-
 const prepareDatabase = async (databaseName, { reset }) => {
   if (reset) await dropDatabase(databaseName);
-  if (await hasDatabase(databaseName)) return;
-  console.log(`Loading the demo dealership into the database ${databaseName}…`);
-  await createDemoDatabase(databaseName);
+  if (!(await hasDatabase(databaseName))) await createDemoDatabase(databaseName);
 };
 
 const printAddresses = ({ app, api, tools }, { lan }) => {

@@ -22,8 +22,13 @@ const buildCommand = ({ type, car, madeAt, fields }, members, vehicle) => {
   return { type, vehicleId: car.id, madeAt, fields: parseCommandFields(type, input) };
 };
 
+const prepareImage = async ({ car, fields }) =>
+  fields.view ? preparePhoto(await drawCarPhoto(car.fields, fields.view)) : null;
+
 /** Replays the stock plan through the server's write path, each step as the member who made it. */
 export const loadStock = async (context, { workspace, members }) => {
+  const steps = planStock(context.clock.now());
+  const images = await Promise.all(steps.map(prepareImage));
   const vehiclesById = new Map();
 
   // The clock is back-dated too, or history and alerts would show every step as received today.
@@ -34,11 +39,10 @@ export const loadStock = async (context, { workspace, members }) => {
       callback,
     );
 
-  for (const step of planStock(context.clock.now())) {
+  for (const [index, step] of steps.entries()) {
     const command = buildCommand(step, members, vehiclesById.get(step.car.id));
     if (command.type === 'addPhoto') {
-      const image = await preparePhoto(await drawCarPhoto(step.car.fields, step.fields.view));
-      await writeStep(step, (write) => storePhoto(write, command, image));
+      await writeStep(step, (write) => storePhoto(write, command, images[index]));
     } else {
       const [{ vehicle }] = await writeStep(step, (write) => executeCommands(write, [command]));
       vehiclesById.set(vehicle.id, vehicle);

@@ -28,6 +28,7 @@ export const createDemoDatabase = async (databaseName) => {
   await createDatabase(temporaryName);
 
   const api = await startDevApi({ databaseName: temporaryName, mediaDirectory });
+  console.log(`Loading the demo dealership into the database ${databaseName}…`);
   await loadDemoDealership(api).finally(api.stop);
   await renameDatabase(temporaryName, databaseName);
 };
