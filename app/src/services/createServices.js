@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 
 import { getServerUrl } from '../config/appSettings.js';
 import { createApiClient } from './apiClient.js';
+import { documents } from './documents';
 import { createId } from './ids';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker.js';
@@ -17,6 +18,7 @@ export const createServices = ({ serverUrl = getServerUrl() } = {}) => ({
   tokenStore,
   photoFiles,
   photoPicker,
+  documents,
   tabs,
   visibility,
   createId,
