@@ -1,7 +1,13 @@
 import { LIMITS } from '@keyrail/domain/constants';
 import { getLastSix } from '@keyrail/domain/identifiers';
 
-import { filterFields, formatFormValues, isBlank, parseFieldValue } from './formValues.js';
+import {
+  IDENTIFIER_FIELDS,
+  filterFields,
+  formatFormValues,
+  isBlank,
+  parseFieldValue,
+} from './formValues.js';
 import { clearStatusDates } from './registryFields.js';
 
 /**
@@ -9,8 +15,6 @@ import { clearStatusDates } from './registryFields.js';
  * answered. They are merged on reading, so neither can overwrite the other.
  */
 const EMPTY_DRAFT = { identifierKind: 'vrm', typed: {}, lookup: null, photos: [] };
-
-export const IDENTIFIER_FIELDS = ['vrm', 'vin', 'lastSix'];
 
 /** Adds the defaults to the stored draft, which is null or partial until the user types. */
 export const completeDraft = (storedDraft) => ({ ...EMPTY_DRAFT, ...storedDraft });

@@ -25,6 +25,11 @@ const VALUE_FORMATTERS = {
   conditionNotes: String,
 };
 
+export const IDENTIFIER_FIELDS = ['vrm', 'vin', 'lastSix'];
+export const DESCRIPTION_FIELDS = ['colour', 'year', 'fuelType'];
+export const STATUS_FIELDS = ['taxStatus', 'motStatus'];
+export const CONDITION_FIELDS = ['mileage', 'keyNumber', 'conditionNotes'];
+
 export const isBlank = (value) => String(value ?? '').trim() === '';
 
 /** The entries of `fields` for which `predicate(value, field)` is true. */

@@ -1,4 +1,7 @@
+import { needsMileageApproval } from '@keyrail/domain/commands/edit';
+import { formatMileage } from '@keyrail/domain/formatting';
 import { getLastSix } from '@keyrail/domain/identifiers';
+import { findPendingApproval } from '@keyrail/domain/vehicle';
 
 import { filterFields, formatFormValues, parseField, parseFieldValue } from './formValues.js';
 import { clearStatusDates } from './registryFields.js';
@@ -25,3 +28,18 @@ export const buildEditChanges = (vehicle, typed) =>
   clearStatusDates(
     filterFields(typed, (value, field) => parseField(field, value).data !== vehicle[field]),
   );
+
+export const isCorrectionRequest = (vehicle, changes, role) => {
+  const mileage = parseFieldValue('mileage', changes.mileage);
+  return mileage !== null && needsMileageApproval(vehicle, mileage, role);
+};
+
+/** What a member with `role` needs to know about a mileage correction, or null. */
+export const getMileageAdvice = (vehicle, changes, role) => {
+  if (isCorrectionRequest(vehicle, changes, role)) {
+    return `A lower mileage goes to a manager for approval. ${formatMileage(vehicle.mileage)} stands until then.`;
+  }
+  const correction = findPendingApproval(vehicle, 'mileage_correction');
+  if (!correction) return null;
+  return `A correction to ${formatMileage(correction.mileage)} is waiting for approval. Changing the mileage withdraws it.`;
+};

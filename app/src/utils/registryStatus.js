@@ -29,7 +29,7 @@ export const MANUAL_STATUSES = {
   motStatus: ['Valid', 'Not valid', 'Not yet due'],
 };
 
-const STATUS_FIELDS = [
+const DATED_STATUSES = [
   { field: 'taxStatus', dateField: 'taxDueDate', overdueLabel: 'Tax due' },
   { field: 'motStatus', dateField: 'motExpiryDate', overdueLabel: 'MOT due' },
 ];
@@ -39,7 +39,7 @@ const STATUS_FIELDS = [
  * date has passed since it was checked shows as due.
  */
 export const describeStatuses = (vehicle, now) =>
-  STATUS_FIELDS.filter(({ field }) => vehicle[field]).map(({ field, dateField, overdueLabel }) => {
+  DATED_STATUSES.filter(({ field }) => vehicle[field]).map(({ field, dateField, overdueLabel }) => {
     const date = vehicle[dateField];
     const isPast = Boolean(date) && date < format(now, 'yyyy-MM-dd');
     const status = STATUSES[field][vehicle[field]] ?? { ...UNKNOWN, label: vehicle[field] };

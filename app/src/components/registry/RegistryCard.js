@@ -4,7 +4,7 @@ import { formatRelativeTime } from '@keyrail/domain/time';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme.js';
-import { useSyncEngine } from '../../context/SyncProvider.js';
+import { useNow } from '../../hooks/useNow.js';
 import { useRegistryRefresh } from '../../hooks/useRegistryRefresh.js';
 import { describeStatuses, getMotMileageWarning } from '../../utils/registryStatus.js';
 import Text from '../base/Text.js';
@@ -25,7 +25,7 @@ const describeLastCheck = ({ registryCheckedAt, motMileage }, now) =>
 
 /** Renders nothing for a vehicle that has no register data and cannot be looked up. */
 const RegistryCard = ({ vehicle }) => {
-  const now = useSyncEngine().getServerTime();
+  const now = useNow();
   const { canRefresh, isRefreshing, refresh } = useRegistryRefresh(vehicle);
   const statuses = describeStatuses(vehicle, now);
   const mileageWarning = getMotMileageWarning(vehicle.mileage, vehicle.motMileage);
