@@ -3,6 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { COLORS, SIZES } from '../constants/theme.js';
 import { useBreakpoint } from '../hooks/useBreakpoint.js';
+import { useDraftReminder } from '../hooks/useDraftReminder.js';
 import DrawerContent from './DrawerContent.js';
 import DrawerScreenLayout from './DrawerScreenLayout.js';
 import { listScreens } from './screens.js';
@@ -18,6 +19,7 @@ const renderDrawerScreenLayout = (layoutProps) => <DrawerScreenLayout {...layout
 
 const DrawerNavigator = () => {
   const { isDesk } = useBreakpoint();
+  useDraftReminder();
 
   return (
     <Drawer.Navigator

@@ -1,6 +1,8 @@
 import { ROUTES } from '../constants/routes.js';
 import SignInScreen from '../screens/auth/SignInScreen.js';
+import CheckInScreen from '../screens/checkIn/CheckInScreen.js';
 import NotFoundScreen from '../screens/common/NotFoundScreen.js';
+import EditVehicleScreen from '../screens/editVehicle/EditVehicleScreen.js';
 
 /**
  * Every screen of the app. `placement` is one of:
@@ -86,6 +88,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.editVehicle,
+    component: EditVehicleScreen,
     placement: 'stack',
     section: ROUTES.stock,
     path: 'stock/:vehicleId/edit',
@@ -94,6 +97,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.checkIn,
+    component: CheckInScreen,
     placement: 'stack',
     section: ROUTES.stock,
     path: 'check-in',
