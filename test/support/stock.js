@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { TASK_TYPES } from '@keyrail/domain/constants';
+import { parseCommandFields } from '@keyrail/domain/schemas/commands';
 import { buildTaskId } from '@keyrail/domain/tasks';
 import sharp from 'sharp';
+import { executeCommands } from '../../server/src/writes/executeCommands.js';
+import { writeAsMember } from '../../server/src/writes/transaction.js';
 import { readBody } from './apiClient.js';
 
 let vrmCount = 0;
@@ -13,6 +17,22 @@ export const createVrm = () => {
 /** Checks a vehicle in as `user`, with a unique VRM unless `fields` has one, and returns it. */
 export const checkIn = (user, fields = {}) =>
   readBody(user.post('/vehicles', { vrm: createVrm(), mileage: 42310, ...fields }));
+
+/** Creates a vehicle for each entry of `fieldSets` in one write by the team's admin. */
+export const createVehicleBatch = async (server, { workspace, admin }, fieldSets) => {
+  const commands = fieldSets.map((fields) => ({
+    type: 'importVehicle',
+    vehicleId: randomUUID(),
+    fields: parseCommandFields('importVehicle', { vrm: createVrm(), ...fields }),
+  }));
+  const caller = { userId: admin.id, workspaceId: workspace.id };
+  const outcomes = await writeAsMember(server.context, caller, (write) =>
+    executeCommands(write, commands),
+  );
+  return outcomes.map(({ vehicle }) => vehicle);
+};
+
+export const listIds = (records) => records.map(({ id }) => id);
 
 export const readVehicle = (user, vehicle) => readBody(user.get(`/vehicles/${vehicle.id}`));
 

@@ -5,6 +5,8 @@ import { parseIntoClientConfig } from 'pg-connection-string';
 export const SCHEMA_NAME = 'keyrail';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Detects a connection that a firewall dropped silently. The system default is two hours.
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 const SESSION_PARAMETERS = {
   search_path: SCHEMA_NAME,
@@ -39,6 +41,7 @@ export const buildConnectionConfig = (databaseUrl, parameters = {}) => {
     options: [config.options ?? '', ...options].join(' '),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types,
   };
 };

@@ -13,7 +13,7 @@ import { limitPerIp } from '../middleware/rateLimit.js';
 const router = Router();
 
 router.post('/auth/request', limitPerIp('codesPerIp'), requestCode);
-router.post('/auth/verify', verifyCode);
+router.post('/auth/verify', limitPerIp('verificationsPerIp'), verifyCode);
 router.post('/auth/sign-out', requireSignIn, signOut);
 router.post('/auth/sign-out-everywhere', requireSignIn, signOutEverywhere);
 

@@ -9,6 +9,7 @@ export const RATE_LIMITS = {
   codesPerEmail: { points: 5, duration: 15 * secondsInMinute },
   // A whole dealership shares one IP address.
   codesPerIp: { points: 200, duration: secondsInHour },
+  verificationsPerIp: { points: 1000, duration: secondsInHour },
   wrongCodesPerEmail: { points: 20, duration: secondsInDay },
   wrongInvitesPerUser: { points: 10, duration: secondsInHour },
   lookup: { points: 120, duration: secondsInMinute },
