@@ -7,9 +7,6 @@ export const isCheckInEntry = ({ command }) => command.type === 'checkIn';
 
 export const isPhotoEntry = ({ command }) => command.type === 'addPhoto';
 
-/** A refused command holds back its vehicle's later entries. A refused photo holds back nothing. */
-export const isBlockingEntry = (entry) => entry.refusal !== null && !isPhotoEntry(entry);
-
 export const listRemovedPhotoIds = (entries) =>
   entries
     .filter(({ command, refusal }) => command.type === 'removePhoto' && refusal === null)

@@ -7,6 +7,7 @@ import { mergeEntryPhotos } from '../store/outboxEntry.js';
 import { selectPhotoEntry } from '../store/outboxSelectors.js';
 import { selectUploadProgress } from '../store/outboxSlice.js';
 import { selectIsActive } from '../store/sessionSlice.js';
+import { selectConfirmedVehiclesById } from '../store/stockSlice.js';
 import { selectCommandContext } from '../store/teamSelectors.js';
 import {
   selectAcceptedVehicles,
@@ -16,6 +17,19 @@ import {
 import { canQueueCommand } from './commandRequests.js';
 import { OUTBOX_VERSION } from './outbox.js';
 import { createSerialQueue } from './scheduling.js';
+import { UNIQUE_FIELDS } from './sendOrder.js';
+
+/** What the list of unsent changes and the timeline show for a command. */
+const describeResult = ({ vehicle: { vrm, lastSix }, events }) => ({
+  identifiers: { vrm, lastSix },
+  events,
+});
+
+/** A clash that is already queued is the server's to refuse, and must not block further work. */
+const listOtherVehicles = (state, vehicle) =>
+  selectAcceptedVehicles(state).filter(
+    (other) => !UNIQUE_FIELDS.some((field) => vehicle?.[field] && vehicle[field] === other[field]),
+  );
 
 /** Checks a user's changes against what the device knows, and queues them. */
 export const createCommands = ({ services: { createId }, store, clock, outbox }) => {
@@ -26,12 +40,12 @@ export const createCommands = ({ services: { createId }, store, clock, outbox })
   const buildEntries = (vehicleId, changes) => {
     const state = store.getState();
     if (!selectIsActive(state)) throw createForbiddenError('Sign in to make changes.');
+    let vehicle = selectVehicle(state, vehicleId);
     const context = {
       ...selectCommandContext(state),
-      otherVehicles: selectAcceptedVehicles(state),
+      otherVehicles: listOtherVehicles(state, vehicle),
     };
     const entries = [];
-    let vehicle = selectVehicle(state, vehicleId);
 
     for (const { type, input, photo = null } of changes) {
       const fields = parseCommandFields(type, input);
@@ -46,14 +60,26 @@ export const createCommands = ({ services: { createId }, store, clock, outbox })
         authorId: context.actor.id,
         position,
         command,
-        identifiers: { vrm: vehicle.vrm, lastSix: vehicle.lastSix },
-        events: result.events,
+        ...describeResult(result),
         photo,
         refusal: null,
         isSent: false,
       });
     }
     return entries;
+  };
+
+  /** A refused entry with other `fields`. Everything before it has reached the server. */
+  const rewriteEntry = (entry, fields) => {
+    const state = store.getState();
+    const command = { ...entry.command, fields };
+    const vehicle = selectConfirmedVehiclesById(state)[command.vehicleId] ?? null;
+    const context = {
+      ...selectCommandContext(state),
+      otherVehicles: [],
+      receivedAt: command.madeAt,
+    };
+    return { ...entry, command, ...describeResult(applyCommand(vehicle, command, context)) };
   };
 
   /** Resolves with the changed vehicle once every change is stored. */
@@ -95,5 +121,5 @@ export const createCommands = ({ services: { createId }, store, clock, outbox })
     else await submitCommand('removePhoto', vehicleId, { photoId });
   };
 
-  return { buildEntries, submitCommand, checkInVehicle, addPhotos, removePhoto };
+  return { buildEntries, rewriteEntry, submitCommand, checkInVehicle, addPhotos, removePhoto };
 };

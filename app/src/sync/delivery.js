@@ -18,6 +18,13 @@ const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 /** Returns `deliverEntry`, which makes one attempt and resolves with false if it needs another. */
 export const createDelivery = ({ services, store, timing, session, outbox, poller }) => {
+  const markSent = (command) => outbox.recordOutcome(command.id, { isSent: true });
+
+  const sendCommand = async ({ command }) => {
+    await session.request(buildCommandRequest(command));
+    await markSent(command);
+  };
+
   const uploadPhoto = async ({ command, photo }) => {
     // Bound before the file is read, so that a change of user meanwhile cancels the upload.
     const request = session.getCurrentRequester();
@@ -36,6 +43,7 @@ export const createDelivery = ({ services, store, timing, session, outbox, polle
         timeout: timing.uploadTimeout,
         onUploadProgress: showProgress,
       });
+      await markSent(command);
     } finally {
       isUploading = false;
       store.dispatch(uploadEnded(command.id));
@@ -70,9 +78,7 @@ export const createDelivery = ({ services, store, timing, session, outbox, polle
     const entry = await outbox.reloadEntry(queuedEntry);
     if (!entry || entry.isSent || entry.refusal) return true;
     try {
-      if (isPhotoEntry(entry)) await uploadPhoto(entry);
-      else await session.request(buildCommandRequest(entry.command));
-      await outbox.recordOutcome(entry.command.id, { isSent: true });
+      await (isPhotoEntry(entry) ? uploadPhoto(entry) : sendCommand(entry));
       return true;
     } catch (error) {
       const isRefused = await isRefusal(error);

@@ -9,7 +9,7 @@ export const hasChanges = ({ reset, vehicles, members, approvals, workspace }) =
   reset || Boolean(workspace) || vehicles.length + members.length + approvals.length > 0;
 
 /** Returns `readPage`, which fetches the next page of the change feed and stores it. */
-export const createFeed = ({ store, session, cache, clock, outbox }) => {
+export const createFeed = ({ services, store, session, cache, clock, outbox }) => {
   let isCacheOutdated = false;
   let wasReset = false;
 
@@ -26,11 +26,12 @@ export const createFeed = ({ store, session, cache, clock, outbox }) => {
     // The server committed these before this request began, so its last page includes them.
     const sentEntries = listSentEntries(state);
     const params = { cursor: selectStock(state).cursor, wait };
+    const requestTime = services.getDeviceTime();
     const page = await session.request({ url: '/sync', params, ...requestConfig });
     if (!selectIsActive(store.getState())) return page;
 
     const confirmedEntries = page.more ? [] : sentEntries;
-    clock.observeServerTime(page.serverTime);
+    clock.observeServerTime(page.serverTime, requestTime);
     store.dispatch(pageReceived({ page, confirmedEntries }));
     isCacheOutdated ||= hasChanges(page);
     wasReset ||= page.reset;

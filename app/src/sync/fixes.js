@@ -20,12 +20,15 @@ export const createFixes = ({ store, outbox, commands }) => {
   };
 
   /** The command keeps its id: the server stores no answer for a command that it refused. */
-  const changeKey = async (entry, keyNumber) => {
+  const changeFields = async (entry, changes) => {
     const { command } = entry;
-    const fields = parseCommandFields(command.type, { ...command.fields, keyNumber });
-    const vehicle = { id: command.vehicleId, keyNumber: fields.keyNumber };
+    const fields = parseCommandFields(command.type, { ...command.fields, ...changes });
+    const changedFields = Object.fromEntries(
+      Object.keys(changes).map((name) => [name, fields[name]]),
+    );
+    const vehicle = { id: command.vehicleId, ...changedFields };
     assertNoDuplicates(vehicle, selectAcceptedVehicles(store.getState()));
-    await retryEntry({ ...entry, command: { ...command, fields } });
+    await retryEntry(commands.rewriteEntry(entry, fields));
   };
 
   /** Queues the archiving just before the refused entry, and sends that again. */
@@ -83,7 +86,7 @@ export const createFixes = ({ store, outbox, commands }) => {
   return {
     retryEntry,
     retryPhoto,
-    changeKey,
+    changeFields,
     archiveBlockingVehicle,
     mergeIntoExistingVehicle,
     discardEntry,

@@ -1,35 +1,54 @@
-import { isBlockingEntry, isCheckInEntry, isPhotoEntry } from '../store/outboxEntry.js';
+import { isCheckInEntry, isPhotoEntry } from '../store/outboxEntry.js';
+
+/** The fields that no two live vehicles share. */
+export const UNIQUE_FIELDS = ['vrm', 'vin', 'keyNumber'];
+
+const isArchiving = ({ fields }) => fields.stage === 'archived';
+
+/** A stage move may be the one that restores an archived vehicle. */
+const mustPrecedePhotos = (entry) => isCheckInEntry(entry) || entry.command.type === 'moveStage';
+
+/** The server takes no photo for an archived vehicle, and cannot remove one that it lacks. */
+const mustFollowPhotos = (command) => isArchiving(command) || command.type === 'removePhoto';
 
 /**
- * The `unsentEntries` that may be sent now, in order. An entry waits for a refused or deferred
- * command before it on the same vehicle. A photo also waits for its vehicle's check-in.
+ * The `unsentEntries` that may be sent now, in order. An entry waits for any command before it on
+ * the same vehicle that is refused, deferred or itself waiting.
  */
 export const listSendableEntries = (unsentEntries, deferredIds) => {
   const blockedVehicleIds = new Set();
-  const unsentVehicleIds = new Set();
+  const photoBlockedVehicleIds = new Set();
   const uploadingVehicleIds = new Set();
   const sendableEntries = [];
+  let isArchivingImminent = false;
 
-  // The server takes no photo for an archived car, and cannot remove a photo that it lacks.
-  const mustFollowUploads = ({ type, vehicleId, fields }) =>
-    uploadingVehicleIds.has(vehicleId) && (type === 'removePhoto' || fields.stage === 'archived');
+  const visitPhoto = (entry) => {
+    const { id, vehicleId } = entry.command;
+    if (entry.refusal !== null) return;
+    uploadingVehicleIds.add(vehicleId);
+    if (!deferredIds.has(id) && !photoBlockedVehicleIds.has(vehicleId)) sendableEntries.push(entry);
+  };
+
+  const visitCommand = (entry) => {
+    const { command, refusal } = entry;
+    const awaitsPhotos = uploadingVehicleIds.has(command.vehicleId) && mustFollowPhotos(command);
+    // The command may reuse the key or an identifier that the archiving is about to release.
+    const awaitsArchiving =
+      isArchivingImminent && UNIQUE_FIELDS.some((field) => command.fields[field]);
+    isArchivingImminent ||= awaitsPhotos && isArchiving(command) && deferredIds.size === 0;
+
+    if (refusal !== null || deferredIds.has(command.id) || awaitsPhotos || awaitsArchiving) {
+      blockedVehicleIds.add(command.vehicleId);
+      return;
+    }
+    if (mustPrecedePhotos(entry)) photoBlockedVehicleIds.add(command.vehicleId);
+    sendableEntries.push(entry);
+  };
 
   for (const entry of unsentEntries) {
-    const { id, vehicleId } = entry.command;
-    if (blockedVehicleIds.has(vehicleId)) continue;
-
-    if (isPhotoEntry(entry)) {
-      if (entry.refusal !== null) continue;
-      uploadingVehicleIds.add(vehicleId);
-      if (!deferredIds.has(id) && !unsentVehicleIds.has(vehicleId)) sendableEntries.push(entry);
-    } else if (isBlockingEntry(entry) || deferredIds.has(id) || mustFollowUploads(entry.command)) {
-      blockedVehicleIds.add(vehicleId);
-    } else {
-      // A stage move may be the one that restores an archived car.
-      if (isCheckInEntry(entry) || entry.command.type === 'moveStage')
-        unsentVehicleIds.add(vehicleId);
-      sendableEntries.push(entry);
-    }
+    if (blockedVehicleIds.has(entry.command.vehicleId)) continue;
+    if (isPhotoEntry(entry)) visitPhoto(entry);
+    else visitCommand(entry);
   }
   return sendableEntries;
 };

@@ -2,7 +2,7 @@ import { selectEntries } from '../store/outboxSlice.js';
 import { readValue } from './storageAccess.js';
 import { CLOCK_OFFSET_KEY } from './storageKeys.js';
 
-/** Latency moves the measured offset a little on every poll. Only a larger change is stored. */
+/** A smaller change of the offset is not worth a storage write. */
 const STORED_OFFSET_TOLERANCE_MS = 2000;
 
 /** The server's time as estimated on this device, whose own clock may be wrong. */
@@ -17,8 +17,12 @@ export const createServerClock = ({ services, store }) => {
     offset = storedOffset;
   };
 
-  const observeServerTime = (serverTime) => {
-    offset = Date.parse(serverTime) - getDeviceTime();
+  /** The server read `serverTime` at some moment between `requestTime`, a device time, and now. */
+  const observeServerTime = (serverTime, requestTime) => {
+    const minOffset = Date.parse(serverTime) - getDeviceTime();
+    const maxOffset = Date.parse(serverTime) - requestTime;
+    // An offset within the bounds is kept, so that a slow answer cannot make it less accurate.
+    if (offset < minOffset || offset > maxOffset) offset = minOffset;
     if (Math.abs(offset - storedOffset) <= STORED_OFFSET_TOLERANCE_MS) return;
     storedOffset = offset;
     // Times issued under the wrong offset must not keep later commands in the future.

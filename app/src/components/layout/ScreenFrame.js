@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS } from '../../constants/theme.js';
+import SyncBar from '../sync/SyncBar.js';
 import ScreenHeader from './ScreenHeader.js';
 
 /** The frame of every screen inside the workspace. Its body shrinks above the keyboard. */
@@ -20,6 +21,7 @@ const ScreenFrame = ({ children, ...headerProps }) => {
         role="main"
         style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}
       >
+        <SyncBar />
         <View style={styles.body}>{children}</View>
       </View>
     </KeyboardAvoidingView>
