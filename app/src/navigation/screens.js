@@ -3,6 +3,7 @@ import SignInScreen from '../screens/auth/SignInScreen.js';
 import CheckInScreen from '../screens/checkIn/CheckInScreen.js';
 import NotFoundScreen from '../screens/common/NotFoundScreen.js';
 import EditVehicleScreen from '../screens/editVehicle/EditVehicleScreen.js';
+import VehicleScreen from '../screens/vehicle/VehicleScreen.js';
 
 /**
  * Every screen of the app. `placement` is one of:
@@ -81,6 +82,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.vehicle,
+    component: VehicleScreen,
     placement: 'stack',
     section: ROUTES.stock,
     path: 'stock/:vehicleId',

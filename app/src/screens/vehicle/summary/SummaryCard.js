@@ -1,0 +1,72 @@
+import {
+  formatColour,
+  formatCount,
+  formatFuelType,
+  formatMakeAndModel,
+  formatMileage,
+  joinCaption,
+} from '@keyrail/domain/formatting';
+import { isLive } from '@keyrail/domain/vehicle';
+import { StyleSheet, View } from 'react-native';
+
+import Text from '../../../components/base/Text.js';
+import Card from '../../../components/display/Card.js';
+import Row from '../../../components/layout/Row.js';
+import VehiclePhotos from '../../../components/photos/VehiclePhotos.js';
+import SyncBadge from '../../../components/sync/SyncBadge.js';
+import NumberPlate from '../../../components/vehicle/NumberPlate.js';
+import StageBadge from '../../../components/vehicle/StageBadge.js';
+import { SPACING } from '../../../constants/theme.js';
+import KeyNumberControl from './KeyNumberControl.js';
+
+const formatSpecification = ({ isNew, colour, year, fuelType, mileage }) =>
+  joinCaption([
+    isNew && 'New',
+    colour && formatColour(colour),
+    year,
+    fuelType && formatFuelType(fuelType),
+    formatMileage(mileage),
+  ]);
+
+/** The plate, the key and the photos. `loadError` is the failure to fetch the photo list. */
+const SummaryCard = ({ vehicle, photos, loadError, children }) => {
+  const missingPhotoCount = loadError ? vehicle.photoCount - photos.length : 0;
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Row wrap style={styles.identityRow}>
+          <View style={styles.identity}>
+            <Row wrap>
+              <NumberPlate vehicle={vehicle} size="large" />
+              <StageBadge stage={vehicle.stage} />
+            </Row>
+            <Text variant="heading" headingLevel={2}>
+              {formatMakeAndModel(vehicle) || 'No make or model'}
+            </Text>
+          </View>
+          {isLive(vehicle) && <KeyNumberControl vehicle={vehicle} />}
+        </Row>
+        <Row wrap>
+          <Text variant="detail">{formatSpecification(vehicle)}</Text>
+          <SyncBadge vehicle={vehicle} />
+        </Row>
+      </View>
+      {(isLive(vehicle) || photos.length > 0) && (
+        <VehiclePhotos vehicle={vehicle} photos={photos} label="Gallery" />
+      )}
+      {missingPhotoCount > 0 && (
+        <Text variant="detail">{formatCount(missingPhotoCount, 'photo')} didn’t load.</Text>
+      )}
+      {children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xs },
+  identityRow: { alignItems: 'flex-start' },
+  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: SPACING.xs },
+});
+
+export default SummaryCard;
