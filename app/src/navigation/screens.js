@@ -4,6 +4,7 @@ import CheckInScreen from '../screens/checkIn/CheckInScreen.js';
 import NotFoundScreen from '../screens/common/NotFoundScreen.js';
 import EditVehicleScreen from '../screens/editVehicle/EditVehicleScreen.js';
 import VehicleScreen from '../screens/vehicle/VehicleScreen.js';
+import ImportScreen from '../screens/import/ImportScreen.js';
 
 /**
  * Every screen of the app. `placement` is one of:
@@ -108,6 +109,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.import,
+    component: ImportScreen,
     placement: 'stack',
     section: ROUTES.stock,
     path: 'import',

@@ -24,7 +24,7 @@ export const documents = {
     if (directory.exists) directory.delete();
     directory.create();
     const file = new File(directory, name);
-    await file.write(content);
+    file.write(content);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
 };
