@@ -8,7 +8,7 @@ import { setSecurityHeaders } from './middleware/securityHeaders.js';
 import { serveWebApp } from './middleware/webApp.js';
 import apiRoutes from './routes/api.js';
 
-const COMPRESSION_OPTIONS = {
+const API_COMPRESSION_OPTIONS = {
   // A poll that carries one or two vehicles costs more to compress than to send.
   threshold: 8192,
   // A 64 kB window, not the default 4 MB, since every device may reload its stock at once.
@@ -26,7 +26,6 @@ export const createApp = (context) => {
   app.disable('x-powered-by');
 
   app.use(setSecurityHeaders(settings));
-  app.use(compression(COMPRESSION_OPTIONS));
   if (settings.corsOrigins.length > 0) {
     app.use(
       cors({
@@ -36,8 +35,8 @@ export const createApp = (context) => {
       }),
     );
   }
-  app.use('/api', logRequest, apiRoutes, rejectUnknownRoute);
-  app.use(serveWebApp(settings.webDirectory));
+  app.use('/api', logRequest, compression(API_COMPRESSION_OPTIONS), apiRoutes, rejectUnknownRoute);
+  app.use(compression(), serveWebApp(settings.webDirectory));
   app.use(rejectUnknownRoute);
   app.use(handleError);
   return app;
