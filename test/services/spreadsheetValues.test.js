@@ -31,6 +31,10 @@ const ACCEPTED_VALUES = [
   ['Status', 'FOR_SALE', { stage: 'ready' }],
   ['Status', 'Sold - awaiting valet', { stage: 'sold' }],
   ['Status', 'Unsold', { stage: 'arrived' }],
+  ['Date sold', '14/12/2026', { stage: 'sold' }],
+  ['Sold?', 'No', { stage: 'arrived' }],
+  ['Model #', 'B299', { model: undefined }],
+  ['Frame', 'WF0AXXGCHAKK47291', { lastSix: 'K47291' }],
   ['Date in', '46359', { arrivedAt: '2026-12-03T12:00:00.000Z' }],
   ['Date in', '14/07/2026 2:30 PM', { arrivedAt: '2026-07-14T13:30:00.000Z' }],
   ['Date in', '2026-07-14T09:00:00Z', { arrivedAt: '2026-07-14T09:00:00.000Z' }],
@@ -66,6 +70,7 @@ const FLAGGED_VALUES = [
   ['Chassis', 'KK47291', { vin: null, lastSix: 'K47291' }, /only its last six/],
   ['Status', 'Due in', { stage: 'arrived' }, /“Due in” is not a Keyrail stage/],
   ['Date in', '31/02/2026', { arrivedAt: SAMPLE_TIME }, /not a day, month and year/],
+  ['Date in', '03-Dec', { arrivedAt: '2026-12-03T12:00:00.000Z' }, /no year/],
   ['Date in', '14/01/2027', { arrivedAt: SAMPLE_TIME }, /in the future/],
   ['Date in', '01/01/1900', { arrivedAt: SAMPLE_TIME }, /too long ago/],
 ];

@@ -11,6 +11,7 @@ const isYearOrDateColumn = matchMostValues(
 );
 const isYesNoColumn = matchMostValues(/^(y|n|yes|no|true|false)$/i);
 const isNumberColumn = matchMostValues(/^\d+( ?d(ays?)?)?$/i);
+const isProseColumn = matchMostValues(/^.{150}/);
 const isNewOrUsedColumn = (values) => isMostly(values, (text) => parseIsNew(text) !== null);
 
 /** "Plate" and "Registration" also head the age identifier (69) and the date of registration. */
@@ -28,7 +29,7 @@ const REG_OR_VIN = `${REG}(or)?(${VIN}|${LAST_SIX})|(${VIN}|${LAST_SIX})(or)?${R
 const DISTANCE_UNIT = '(miles|mi|mls|kms?|kilomet(re|er)s)';
 
 const createRule = (source, acceptsValues = () => true) => ({
-  pattern: new RegExp(`^(vehicle|veh|car)?(${source})$`),
+  pattern: new RegExp(`^(vehicles?|veh|car)?(${source})(name)?$`),
   acceptsValues,
 });
 
@@ -47,19 +48,22 @@ export const HEADING_RULES = {
     createRule(REG_OR_VIN),
   ],
   lastSix: [createRule(`(${VIN})?${LAST_SIX}((of)?(the)?${VIN})?|short${VIN}|vin6`)],
-  make: [createRule('(cap)?(make|manufacturer|marque|brand|mfr|manuf)(name|desc|description)?')],
+  make: [createRule('(cap)?(make|manufacturer|marque|brand|mfr|manuf)(desc|description)?')],
   // Where a file has both, Range holds the model and Model holds the trim.
   model: [
-    createRule('(cap|model)?range(name)?', (values) => !isNumberColumn(values)),
-    createRule('(cap)?model(name)?'),
+    createRule('(cap|model)?range', (values) => !isNumberColumn(values)),
+    createRule('(cap)?model|typemodel'),
     createRule('model(and)?(desc|description|variant|derivative|trim|spec)|range'),
   ],
   description: [
     createRule('makes?(and)?model(and)?(variant|derivative|trim|description)?'),
     createRule('vehicle|car'),
-    createRule('(full|short)?(description|desc)|(advert)?title|details'),
+    createRule(
+      '(full|short)?(description|desc)|(advert)?title',
+      (values) => !isProseColumn(values),
+    ),
   ],
-  colour: [createRule('(exterior|ext|body|paint|basic|main)?colou?r(name|desc)?|col|paint')],
+  colour: [createRule('(exterior|ext|body|paint|basic|main)?colou?r(desc)?|col|paint')],
   year: [
     createRule('year|yr|yearplate'),
     createRule('(reg|registration|registered)year|year(of)?(first)?(reg|registration|registered)'),
@@ -70,10 +74,10 @@ export const HEADING_RULES = {
     ),
     createRule('modelyear'),
   ],
-  fuelType: [createRule('fuel(type)?(name|desc)?')],
+  fuelType: [createRule('fuel(type)?(desc)?')],
   mileage: [
     createRule(
-      `(current|recorded|actual)?(mileage|milage|odometer|odo|speedo)(reading|value)?(in)?${DISTANCE_UNIT}?`,
+      `(current|recorded|actual)?(mileage|milage|odometer|odo|speedo)(reading|value|current)?(in)?${DISTANCE_UNIT}?`,
     ),
     createRule(DISTANCE_UNIT),
   ],
@@ -90,6 +94,7 @@ export const HEADING_RULES = {
   stage: [
     createRule('(prep|stock|current)?stage'),
     createRule('(stock|sales?|prep|current)?status|lifecyclestate|availability'),
+    createRule('(date|is)?sold(date|on)?'),
   ],
   arrivedAt: [
     createRule('(date)?(of)?(arrived|arrival|received|check(ed)?in|bookedin)(date|on|at)?'),
@@ -121,7 +126,11 @@ export const HEADING_RULES = {
   ],
 };
 
-const compactHeading = (text) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
+const compactHeading = (text) =>
+  text
+    .toLowerCase()
+    .replace(/(?<=.)#/, 'no')
+    .replace(/[^a-z0-9]/g, '');
 
 /** Returns the forms in which a heading is matched: with and without its bracketed remark. */
 export const getHeadingKeys = (heading) => {

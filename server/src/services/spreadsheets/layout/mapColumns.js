@@ -5,13 +5,13 @@ import { splitKnownMake } from '../values/descriptions.js';
 import { isMostly, isVinValue, isVrmValue, sampleColumn } from './columnContents.js';
 import { getHeadingKeys, HEADING_RULES, matchesRule } from './headings.js';
 
-/** Headings of columns that describe another car or another kind of reference. */
-const LOOK_ALIKE_HEADING_PATTERN = /stock|prev|old|former|px|partex|trade|cherished|model|id$/;
+/** Headings of columns that describe another car, a business or another kind of reference. */
+const LOOK_ALIKE_HEADING_PATTERN =
+  /prev|old|former|px|partex|trade|cherished|loan|courtesy|customer|supplier|dealer|branch|stock|model|engine|code$|ref$|id$/;
 
 /** Fields that their values give away when no heading does. */
-const CONTENT_TESTS = {
-  vrm: isVrmValue,
-  vin: isVinValue,
+const IDENTIFIER_TESTS = { vrm: isVrmValue, vin: isVinValue };
+const VEHICLE_NAME_TESTS = {
   make: (text) => splitKnownMake(text)?.remainder === '',
   description: (text) => Boolean(splitKnownMake(text)?.remainder),
 };
@@ -49,9 +49,13 @@ export const detectMapping = (columnNames, rows) => {
   const headingMapping = buildMapping(HEADING_RULES, (rules) =>
     findColumnByHeading(columns, rules),
   );
-  const contentMapping = hasIdentifierColumn(headingMapping)
-    ? {}
-    : buildMapping(CONTENT_TESTS, (isFieldValue) => findColumnByContent(columns, isFieldValue));
+  const mappedNames = Object.values(headingMapping);
+  const unmappedColumns = columns.filter(({ name }) => !mappedNames.includes(name));
+  const hasVehicleName = ['make', 'model', 'description'].some((field) => field in headingMapping);
+  const contentMapping = buildMapping(
+    { ...IDENTIFIER_TESTS, ...(!hasVehicleName && VEHICLE_NAME_TESTS) },
+    (isFieldValue) => findColumnByContent(unmappedColumns, isFieldValue),
+  );
   const mapping = { ...contentMapping, ...headingMapping };
   if (mapping.make && mapping.model) delete mapping.description;
   return mapping;

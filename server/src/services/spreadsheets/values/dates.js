@@ -1,5 +1,5 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
-import { DAY_MS, HOUR_MS, MINUTE_MS, UK_TIME_ZONE } from '@keyrail/domain/time';
+import { DAY_MS, formatUkDate, HOUR_MS, MINUTE_MS, UK_TIME_ZONE } from '@keyrail/domain/time';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
@@ -28,6 +28,7 @@ const FORMATS_BY_ORDER = {
 
 const SERIAL_DATE_PATTERN = /^[2-6]\d{4}(\.\d+)?$/;
 const NUMERIC_DATE_PATTERN = /^(\d{1,2})[-/. ](\d{1,2})[-/. ]\d{2}/;
+const YEARLESS_DATE_PATTERN = /^\d{1,2}(st|nd|rd|th)?[-/. ]([a-z]+|\d{1,2})$/i;
 const TIME_PATTERN = /[T ](\d{1,2}):(\d\d)(?::(\d\d))?(?:\.\d+)? ?([ap]m)?(Z|[+-]\d\d:?\d\d)?$/i;
 
 const formatDay = (day) => lightFormat(day, 'yyyy-MM-dd');
@@ -102,7 +103,7 @@ export const readDate = (text, column) => {
     : { problem: `${column.heading} ${quoteCell(text)} is not a date, so it is left out.` };
 };
 
-export const readArrivalTime = (text, column) => {
+const readFullArrivalTime = (text, column) => {
   const day = parseDay(text, column);
   const reject = (cause) => ({
     problem: `The arrival date ${quoteCell(text)} ${cause}, so it is left out.`,
@@ -111,6 +112,20 @@ export const readArrivalTime = (text, column) => {
   if (day.getFullYear() < MIN_ARRIVAL_YEAR) return reject('is too long ago');
   if (formatDay(day) > column.today) return reject('is in the future');
   return { value: new Date(Math.min(getInstant(text, day), column.now)).toISOString() };
+};
+
+/** Excel saves a date typed as 3/12 as "03-Dec". It is read as the latest such day, and flagged. */
+export const readArrivalTime = (text, column) => {
+  if (!YEARLESS_DATE_PATTERN.test(text)) return readFullArrivalTime(text, column);
+  const currentYear = Number(column.today.slice(0, 4));
+  const value = [currentYear, currentYear - 1]
+    .map((year) => readFullArrivalTime(`${text} ${year}`, column).value)
+    .find(Boolean);
+  if (!value) return readFullArrivalTime(text, column);
+  return {
+    value,
+    problem: `${quoteCell(text)} has no year, so it is read as ${formatUkDate(value)}.`,
+  };
 };
 
 export const readDaysInStock = (text, { now }) => {

@@ -58,6 +58,8 @@ export const parseStage = (text) => findKeyword(STAGE_PATTERNS, text);
 export const isGenericStatus = (text) =>
   /^((in )?stock|unsold|active|on site|new|used)$/.test(toWords(text));
 
+export const isNegative = (text) => /^(n|no|false|0|unsold|not sold)$/.test(toWords(text));
+
 /** Returns true for a new car, false for a used one, and null when `text` says neither. */
 export const parseIsNew = (text) => findKeyword(IS_NEW_PATTERNS, text);
 

@@ -5,7 +5,7 @@ import { VEHICLE_FIELD_SCHEMAS } from '@keyrail/domain/schemas/commands';
 import { IMPORT_FIELD_LABELS } from '@keyrail/domain/spreadsheets';
 import { quoteCell } from '../cells.js';
 import { readArrivalTime, readDate, readDaysInStock, readYear } from './dates.js';
-import { isGenericStatus, parseIsNewCell, parseStage } from './keywords.js';
+import { isGenericStatus, isNegative, parseIsNewCell, parseStage } from './keywords.js';
 import { readMileage } from './mileage.js';
 
 const readText = (text) => ({ value: text });
@@ -18,9 +18,11 @@ const readNotes = (text) => {
   };
 };
 
-const readStage = (text, { defaultStage }) => {
+const readStage = (text, { heading, defaultStage }) => {
   const stage = parseStage(text);
   if (stage || isGenericStatus(text)) return { value: stage };
+  // A stock book has no status. It has a Sold column, which holds a date, a tick or a name.
+  if (/^(date|is)?[ _]?sold/i.test(heading)) return { value: isNegative(text) ? null : 'sold' };
   return {
     problem: `Status ${quoteCell(text)} is not a Keyrail stage, so the car comes in as ${STAGE_LABELS[defaultStage]}.`,
   };
