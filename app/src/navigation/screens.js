@@ -3,6 +3,7 @@ import SignInScreen from '../screens/auth/SignInScreen.js';
 import CheckInScreen from '../screens/checkIn/CheckInScreen.js';
 import NotFoundScreen from '../screens/common/NotFoundScreen.js';
 import EditVehicleScreen from '../screens/editVehicle/EditVehicleScreen.js';
+import StockScreen from '../screens/stock/StockScreen.js';
 import VehicleScreen from '../screens/vehicle/VehicleScreen.js';
 import ImportScreen from '../screens/import/ImportScreen.js';
 
@@ -24,6 +25,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.stock,
+    component: StockScreen,
     placement: 'drawer',
     path: 'stock/:vehicleId?',
     title: 'Stock',

@@ -1,0 +1,97 @@
+import { formatMakeAndModel, joinCaption } from '@keyrail/domain/formatting';
+import { formatAge, formatRelativeDay } from '@keyrail/domain/time';
+import { isLive } from '@keyrail/domain/vehicle';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, SPACING } from '../../constants/theme.js';
+import { useMemberNames } from '../../hooks/useTeam.js';
+import { formatVehicleCaption } from '../../utils/vehicleCaption.js';
+import Text from '../base/Text.js';
+import Card from '../display/Card.js';
+import Row from '../layout/Row.js';
+import SyncBadge from '../sync/SyncBadge.js';
+import KeyTag from './KeyTag.js';
+import NumberPlate from './NumberPlate.js';
+import PrepProgress from './PrepProgress.js';
+import StageBadge from './StageBadge.js';
+import VehicleThumbnail from './VehicleThumbnail.js';
+
+const BORDER_WIDTH = 2;
+
+/** A vehicle in a list. Pressing it calls `onOpen(vehicle.id)`. */
+const VehicleRow = ({ vehicle, now, highlighted, onOpen }) => {
+  const getMemberName = useMemberNames();
+  const { keyNumber, keyHolderId, location } = vehicle;
+  const ageText = isLive(vehicle)
+    ? formatAge(vehicle.createdAt, now)
+    : `left ${formatRelativeDay(vehicle.archivedAt, now)}`;
+
+  return (
+    <Card
+      testID="vehicle-row"
+      aria-current={highlighted || undefined}
+      onPress={() => onOpen(vehicle.id)}
+      style={[styles.card, highlighted && styles.highlighted]}
+    >
+      <VehicleThumbnail vehicle={vehicle} />
+      <View style={styles.details}>
+        <Row style={styles.spread}>
+          <NumberPlate vehicle={vehicle} />
+          {isLive(vehicle) && (
+            <KeyTag
+              keyNumber={keyNumber}
+              holderName={keyHolderId && getMemberName(keyHolderId)}
+              style={styles.shrink}
+            />
+          )}
+        </Row>
+        <Row style={styles.spread}>
+          <Text variant="label" color={COLORS.text} numberOfLines={1} style={styles.shrink}>
+            {formatMakeAndModel(vehicle) || 'Make not recorded'}
+          </Text>
+          {location ? (
+            <Text
+              variant="captionStrong"
+              color={COLORS.textMuted}
+              numberOfLines={1}
+              style={styles.location}
+            >
+              {location}
+            </Text>
+          ) : null}
+        </Row>
+        <Text variant="caption" numberOfLines={1}>
+          {joinCaption([formatVehicleCaption({ ...vehicle, fuelType: null }), ageText])}
+        </Text>
+        <Row>
+          <StageBadge stage={vehicle.stage} />
+          <PrepProgress prepDone={vehicle.prepDone} />
+        </Row>
+        {vehicle.syncState && (
+          <Row gap={SPACING.xs} wrap>
+            <SyncBadge vehicle={vehicle} />
+          </Row>
+        )}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.sm,
+    padding: SPACING.gutter - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: 'transparent',
+  },
+  highlighted: { borderColor: COLORS.charcoal },
+  details: { flex: 1, gap: 2 },
+  spread: { justifyContent: 'space-between' },
+  shrink: { flexShrink: 1 },
+  location: { maxWidth: '40%' },
+});
+
+export default memo(VehicleRow);

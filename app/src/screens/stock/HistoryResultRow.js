@@ -1,0 +1,42 @@
+import { formatMakeAndModel, joinCaption } from '@keyrail/domain/formatting';
+import { describeEvent } from '@keyrail/domain/history';
+import { formatRelativeTime } from '@keyrail/domain/time';
+import { StyleSheet } from 'react-native';
+
+import Text from '../../components/base/Text.js';
+import Card from '../../components/display/Card.js';
+import Row from '../../components/layout/Row.js';
+import NumberPlate from '../../components/vehicle/NumberPlate.js';
+import StageBadge from '../../components/vehicle/StageBadge.js';
+import { COLORS, SPACING } from '../../constants/theme.js';
+import { useMemberNames } from '../../hooks/useTeam.js';
+
+const HistoryResultRow = ({ event, now, onOpen }) => {
+  const getMemberName = useMemberNames();
+  const { title, body } = describeEvent(event, getMemberName);
+  const { vehicle } = event;
+
+  return (
+    <Card onPress={() => onOpen(vehicle.id)} style={styles.card}>
+      <Row>
+        <NumberPlate vehicle={vehicle} />
+        <Text variant="label" color={COLORS.text} numberOfLines={1} style={styles.name}>
+          {formatMakeAndModel(vehicle)}
+        </Text>
+        <StageBadge stage={vehicle.stage} />
+      </Row>
+      <Text variant="detail" color={COLORS.text} numberOfLines={3}>
+        {body ? `${title}: ${body}` : title}
+      </Text>
+      <Text variant="caption">
+        {joinCaption([getMemberName(event.actorId), formatRelativeTime(event.at, now)])}
+      </Text>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, marginBottom: SPACING.sm, padding: SPACING.gutter },
+});
+
+export default HistoryResultRow;
