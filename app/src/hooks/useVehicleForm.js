@@ -17,7 +17,7 @@ const isSaveShortcut = ({ nativeEvent: { key, ctrlKey, metaKey } }) =>
  * `savedFields` are the fields as they would be saved, and `onSave` rejects to refuse them.
  */
 export const useVehicleForm = ({ values, savedFields, fieldOrder, onChange, onSave }) => {
-  const vehicles = useVehicles();
+  const conflicts = findConflicts(savedFields, useVehicles());
   const focus = useFieldFocus();
   const [errors, setErrors] = useState({});
   const [failedFields, setFailedFields] = useState([]);
@@ -31,7 +31,13 @@ export const useVehicleForm = ({ values, savedFields, fieldOrder, onChange, onSa
     setFailedFields(fields);
     if (fields.length === 0) showErrorToast(error);
   };
-  const { run: save, isBusy: isSaving } = useAction(onSave, { onError: showError });
+
+  const saveForm = (...saveArguments) => {
+    // Reported first, so that nobody completes the form for a car that is already in stock.
+    if (conflicts.identifierError) throw conflicts.identifierError;
+    return onSave(...saveArguments);
+  };
+  const { run: save, isBusy: isSaving } = useAction(saveForm, { onError: showError });
 
   const setValue = (field, value) => {
     setErrors((current) => filterFields(current, (_message, errorField) => errorField !== field));
@@ -58,7 +64,7 @@ export const useVehicleForm = ({ values, savedFields, fieldOrder, onChange, onSa
   return {
     values,
     errors,
-    conflicts: findConflicts(savedFields, vehicles),
+    conflicts,
     isSaving,
     save,
     setValue,

@@ -65,8 +65,8 @@ const RegistryCard = ({ vehicle }) => {
 };
 
 const styles = StyleSheet.create({
-  // Keeps the heading as high as that of a card without a button.
-  refreshButton: { margin: -SPACING.gutter },
+  // The touch target extends into the card's padding.
+  refreshButton: { margin: -SPACING.sm },
 });
 
 export default RegistryCard;

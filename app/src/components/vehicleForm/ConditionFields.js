@@ -19,7 +19,7 @@ const ConditionFields = ({ form, motMileage = null, mileageAdvice, notesDisabled
   const vehicles = useVehicles();
   const isStockLoaded = useIsStockLoaded();
   const isMileageSettled = useIsSettled(mileage);
-  const isKeySettled = useIsSettled(keyNumber);
+  const keyError = useIsSettled(keyNumber) ? form.conflicts.keyError : null;
   const freeKeyNumber = useMemo(() => findNextFreeKeyNumber(vehicles), [vehicles]);
   const motWarning = getMotMileageWarning(parseFieldValue('mileage', mileage), motMileage);
 
@@ -34,9 +34,14 @@ const ConditionFields = ({ form, motMileage = null, mileageAdvice, notesDisabled
     <>
       <FieldRow>
         <FormField form={form} field="mileage" suffix="mi" />
-        <FormField form={form} field="keyNumber" suffix={freeKeyChip} />
+        <FormField
+          form={form}
+          field="keyNumber"
+          suffix={freeKeyChip}
+          invalid={Boolean(keyError || form.errors.keyNumber)}
+        />
       </FieldRow>
-      {isKeySettled && <BlockingVehicleNotice error={form.conflicts.keyError} />}
+      <BlockingVehicleNotice error={keyError} />
       {isMileageSettled && motWarning && <Notice type="warning" message={motWarning} />}
       {isMileageSettled && mileageAdvice && <Notice message={mileageAdvice} />}
       <TextField

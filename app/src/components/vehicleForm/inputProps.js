@@ -1,4 +1,10 @@
-const CODE_INPUT = { autoCapitalize: 'characters' };
+import { Platform } from 'react-native';
+
+const CODE_INPUT = {
+  autoCapitalize: 'characters',
+  // For a physical keyboard. Android repeats typed characters under a text transform.
+  inputStyle: Platform.select({ web: { textTransform: 'uppercase' } }),
+};
 const NAME_INPUT = { autoCapitalize: 'words' };
 const NUMBER_INPUT = { inputMode: 'numeric' };
 

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import InputBox from '../../components/inputs/InputBox.js';
 import { COLORS, FONTS, FONT_SIZES, SPACING } from '../../constants/theme.js';
@@ -6,13 +6,13 @@ import { COLORS, FONTS, FONT_SIZES, SPACING } from '../../constants/theme.js';
 const PLACEHOLDERS = { vrm: 'ENTER REG', vin: '17-CHARACTER VIN', lastSix: 'LAST SIX OF VIN' };
 
 /** An input drawn as a number plate. `kind` is 'vrm', 'vin' or 'lastSix'. */
-const PlateInput = ({ kind, ...inputProps }) => (
+const PlateInput = ({ kind, inputStyle, ...inputProps }) => (
   <InputBox
     placeholder={PLACEHOLDERS[kind]}
     placeholderTextColor={kind === 'vrm' ? COLORS.warning : COLORS.textMuted}
     maxFontSizeMultiplier={1.1}
     style={[styles.plate, kind === 'vrm' && styles.yellowPlate, kind === 'vin' && styles.vinPlate]}
-    inputStyle={[styles.text, kind === 'vin' && styles.vinText]}
+    inputStyle={[styles.text, kind === 'vin' && styles.vinText, inputStyle]}
     {...inputProps}
   />
 );
@@ -29,8 +29,6 @@ const styles = StyleSheet.create({
     fontSize: FONT_SIZES.xxl,
     letterSpacing: 1,
     textAlign: 'center',
-    // A phone's keyboard types capitals itself, and Android repeats characters under a transform.
-    textTransform: Platform.select({ web: 'uppercase' }),
   },
   vinText: { fontSize: FONT_SIZES.xl },
 });
