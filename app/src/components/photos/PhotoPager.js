@@ -12,14 +12,14 @@ import {
 import { useKeyDown } from '../../hooks/useKeyDown';
 import IconButton from '../buttons/IconButton.js';
 import AuthenticatedImage from '../images/AuthenticatedImage.js';
-import { getPhotoKey } from './photoKey.js';
+import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
 
 const MAX_SCALE = 4;
 const MOUNTED_PHOTO_COUNT = 3;
 const ARROW_KEY_OFFSETS = { ArrowLeft: -1, ArrowRight: 1 };
 
 /** The thumbnail shows until the full-size image has loaded over it. */
-const FullSizePhoto = ({ photo, containerSize }) => {
+const FullSizePhoto = ({ photo, label, containerSize }) => {
   const thumbnailSource = useThumbnailSource(photo.id);
   const fullSizeSource = usePhotoSource(photo.id);
   const capturedSource = useLocalPhotoSource(photo.fileName);
@@ -29,6 +29,7 @@ const FullSizePhoto = ({ photo, containerSize }) => {
       <AuthenticatedImage source={thumbnailSource} style={StyleSheet.absoluteFill} />
       <AuthenticatedImage
         source={capturedSource ?? fullSizeSource}
+        label={label}
         allowDownscaling={false}
         style={StyleSheet.absoluteFill}
       />
@@ -74,7 +75,13 @@ const PhotoPager = ({ photos, index, onIndexChange }) => {
         gap={SPACING.md}
         tapOnEdgeToItem={false}
         onIndexChange={onIndexChange}
-        renderItem={(photo) => <FullSizePhoto photo={photo} containerSize={containerSize} />}
+        renderItem={(photo, photoIndex) => (
+          <FullSizePhoto
+            photo={photo}
+            label={formatPhotoPosition(photoIndex, photos.length)}
+            containerSize={containerSize}
+          />
+        )}
       />
       {photos.length > 1 && (
         <View style={[StyleSheet.absoluteFill, styles.arrows]}>

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '../../constants/theme.js';
+import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme.js';
+import Row from '../layout/Row.js';
 import AddPhotoTile, { listAddPhotoTiles } from './AddPhotoTile.js';
 import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
 import PhotoTile from './PhotoTile.js';
@@ -11,6 +12,7 @@ import PhotoViewer from './PhotoViewer.js';
 const TILE_HEIGHT = 2 * SIZES.touchTarget + SPACING.sm;
 const TILE_WIDTH = 120;
 const ITEM_WIDTH = TILE_WIDTH + SPACING.sm;
+const INITIAL_TILE_COUNT = 8;
 
 const getItemLayout = (_photos, index) => ({
   index,
@@ -25,14 +27,32 @@ const findPriorityIndex = (photos) => {
   return photos.findIndex(({ uploadState }) => ['queued', 'uploading'].includes(uploadState));
 };
 
+const TileSeparator = () => <View style={styles.separator} />;
+
+const PlaceholderTiles = ({ count }) => (
+  <Row>
+    {Array.from({ length: Math.min(count, INITIAL_TILE_COUNT) }, (_value, index) => (
+      <View key={index} style={[styles.tile, styles.placeholder]} />
+    ))}
+  </Row>
+);
+
 /**
  * One scrolling row, which mounts only the tiles near the screen. `photoInput`, a result of
- * usePhotoInput, adds the camera and library tiles. Other props go to PhotoViewer.
+ * usePhotoInput, adds the camera and library tiles. `placeholderCount` blank tiles show while
+ * `photos` loads. Other props go to PhotoViewer.
  */
-const PhotoStrip = ({ photos, photoInput, label = 'Photos', ...viewerProps }) => {
+const PhotoStrip = ({
+  photos,
+  photoInput,
+  placeholderCount = 0,
+  label = 'Photos',
+  ...viewerProps
+}) => {
   const listRef = useRef(null);
   const [viewerIndex, setViewerIndex] = useState(null);
   const addTiles = listAddPhotoTiles(photoInput);
+  const hasTiles = photos.length + placeholderCount > 0;
   const priorityIndex = findPriorityIndex(photos);
 
   useEffect(() => {
@@ -41,14 +61,16 @@ const PhotoStrip = ({ photos, photoInput, label = 'Photos', ...viewerProps }) =>
   }, [priorityIndex]);
 
   return (
-    <View role="group" aria-label={label} style={styles.strip}>
+    <View role="group" aria-label={label} style={[styles.strip, hasTiles && styles.spaced]}>
       <FlatList
         ref={listRef}
         horizontal
         data={photos}
         keyExtractor={getPhotoKey}
         getItemLayout={getItemLayout}
-        initialNumToRender={8}
+        ItemSeparatorComponent={TileSeparator}
+        ListEmptyComponent={<PlaceholderTiles count={placeholderCount} />}
+        initialNumToRender={INITIAL_TILE_COUNT}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
@@ -83,8 +105,11 @@ const PhotoStrip = ({ photos, photoInput, label = 'Photos', ...viewerProps }) =>
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row' },
-  list: { flexGrow: 0, flexShrink: 1 },
-  tile: { width: TILE_WIDTH, height: TILE_HEIGHT, marginRight: SPACING.sm },
+  spaced: { gap: SPACING.sm },
+  list: { flexGrow: 0, flexShrink: 1, borderRadius: RADII.md },
+  tile: { width: TILE_WIDTH, height: TILE_HEIGHT },
+  placeholder: { borderRadius: RADII.md, backgroundColor: COLORS.photoBackground },
+  separator: { width: SPACING.sm },
   addTiles: {
     flexDirection: 'row',
     flexWrap: 'wrap',

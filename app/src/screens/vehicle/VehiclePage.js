@@ -33,7 +33,8 @@ const usePageLayout = () => {
 
 /** Everything about one vehicle. `renderActions(vehicle)` adds a row to its first card. */
 const VehiclePage = ({ vehicleId, renderActions }) => {
-  const { vehicle, photos, ...history } = useVehicleDetails(vehicleId);
+  const details = useVehicleDetails(vehicleId);
+  const { vehicle, photos } = details;
   const { layout, handleLayout } = usePageLayout();
 
   return (
@@ -41,17 +42,17 @@ const VehiclePage = ({ vehicleId, renderActions }) => {
       {vehicle ? (
         <ScrollPage key={vehicleId}>
           <VehicleNotices vehicle={vehicle} />
-          <SummaryCard vehicle={vehicle} photos={photos} loadError={history.error}>
+          <SummaryCard vehicle={vehicle} photos={photos} photoLoad={details}>
             {isLive(vehicle) && renderActions?.(vehicle)}
             {isLive(vehicle) && <RoleLimitNote />}
           </SummaryCard>
           <PrepCard vehicle={vehicle} photos={photos} layout={layout} />
           <DetailsCard vehicle={vehicle} />
           <RegistryCard vehicle={vehicle} />
-          <HistoryCard vehicle={vehicle} history={history} />
+          <HistoryCard details={details} />
         </ScrollPage>
       ) : (
-        <VehicleUnavailable error={history.error} onRetry={history.retry} />
+        <VehicleUnavailable error={details.error} onRetry={details.retry} />
       )}
     </View>
   );

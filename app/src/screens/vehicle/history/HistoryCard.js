@@ -4,22 +4,23 @@ import LoadingState from '../../../components/feedback/LoadingState.js';
 import Notice from '../../../components/feedback/Notice.js';
 import Timeline from './Timeline.js';
 
-/** `history` is the result of useVehicleDetails, without the vehicle and its photos. */
-const HistoryCard = ({ history }) => (
-  <Card title="History">
-    {history.events.length > 0 && <Timeline history={history} />}
-    {history.isLoading && <LoadingState message="Loading history…" />}
-    {history.error && (
-      <Notice
-        type="neutral"
-        icon="cloud-off"
-        title="History didn’t load"
-        message={history.error.message}
-      >
-        <Button label="Try again" variant="outline" size="small" onPress={() => history.retry()} />
-      </Notice>
-    )}
-  </Card>
-);
+/** `details` is the result of useVehicleDetails. */
+const HistoryCard = ({ details }) => {
+  const { events, hasOlderEvents, loadOlderEvents, isLoading, error, retry } = details;
+
+  return (
+    <Card title="History">
+      {events.length > 0 && (
+        <Timeline events={events} hasOlderEvents={hasOlderEvents} onLoadOlder={loadOlderEvents} />
+      )}
+      {isLoading && <LoadingState message="Loading history…" />}
+      {error && (
+        <Notice type="neutral" icon="cloud-off" title="History didn’t load" message={error.message}>
+          <Button label="Try again" variant="outline" size="small" onPress={() => retry()} />
+        </Notice>
+      )}
+    </Card>
+  );
+};
 
 export default HistoryCard;

@@ -15,7 +15,7 @@ import { groupPhotoEvents, TIMELINE_FILTERS } from './timelineEvents.js';
 const PAGE_SIZE = 20;
 const MIN_FILTERABLE_EVENT_COUNT = 5;
 
-const Timeline = ({ history: { events, hasOlderEvents, loadOlderEvents } }) => {
+const Timeline = ({ events, hasOlderEvents, onLoadOlder }) => {
   const now = useNow();
   const [selectedFilter, setSelectedFilter] = useState(TIMELINE_FILTERS[0]);
   const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
@@ -27,7 +27,7 @@ const Timeline = ({ history: { events, hasOlderEvents, loadOlderEvents } }) => {
   const showNextPage = async () => {
     const nextLimit = entryLimit + PAGE_SIZE;
     setEntryLimit(nextLimit);
-    if (entries.length < nextLimit) await loadOlderEvents();
+    if (entries.length < nextLimit) await onLoadOlder();
   };
   const nextPage = useAction(showNextPage, { onError: showErrorToast });
 

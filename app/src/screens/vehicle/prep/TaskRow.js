@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Icon from '../../../components/base/Icon.js';
 import Text from '../../../components/base/Text.js';
 import Touchable from '../../../components/base/Touchable.js';
+import Badge from '../../../components/display/Badge.js';
 import Row from '../../../components/layout/Row.js';
 import TaskIcon from '../../../components/vehicle/TaskIcon.js';
 import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
@@ -15,10 +16,14 @@ import { formatTaskCaption } from './taskCaption.js';
 import TaskPanel from './TaskPanel.js';
 import TaskStatusControl from './TaskStatusControl.js';
 
+const ICON_SIZE = 36;
+
 /** A task and its status. Its title expands the assignee, the note and the photos. */
 const TaskRow = ({ vehicle, task, photos, layout }) => {
   const [isExpanded, setIsExpanded] = useState(false);
-  const caption = formatTaskCaption(task, useMemberNames(), useNow());
+  const getMemberName = useMemberNames();
+  const now = useNow();
+  const caption = formatTaskCaption(task, { getMemberName, now, layout });
   const label = TASK_TYPE_LABELS[task.type];
 
   return (
@@ -29,12 +34,17 @@ const TaskRow = ({ vehicle, task, photos, layout }) => {
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.summary}
         >
-          <TaskIcon task={task} />
+          <TaskIcon task={task} size={ICON_SIZE} />
           <View style={styles.text}>
             <Row wrap gap={SPACING.xs}>
               <Text variant="bodyStrong">{label}</Text>
               {photos.length > 0 && (
-                <Text variant="caption">{formatCount(photos.length, 'photo')}</Text>
+                <Badge
+                  role="img"
+                  aria-label={formatCount(photos.length, 'photo')}
+                  icon="image"
+                  label={photos.length}
+                />
               )}
               <Icon
                 name={isExpanded ? 'expand-less' : 'chevron-right'}
@@ -43,15 +53,15 @@ const TaskRow = ({ vehicle, task, photos, layout }) => {
               />
             </Row>
             {caption ? <Text variant="detail">{caption}</Text> : null}
-            {task.note && !isExpanded ? (
-              <Text variant="detail" color={COLORS.textSecondary} numberOfLines={1}>
-                {task.note}
-              </Text>
-            ) : null}
           </View>
         </Touchable>
         <TaskStatusControl vehicle={vehicle} task={task} layout={layout} />
       </Row>
+      {task.note && !isExpanded ? (
+        <Text variant="detail" color={COLORS.textSecondary} numberOfLines={2} style={styles.note}>
+          {task.note}
+        </Text>
+      ) : null}
       {isExpanded && <TaskPanel vehicle={vehicle} task={task} photos={photos} />}
     </View>
   );
@@ -72,6 +82,11 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
   },
   text: { flex: 1 },
+  note: {
+    marginTop: -SPACING.xs,
+    marginBottom: SPACING.xs,
+    marginLeft: ICON_SIZE + SPACING.gutter,
+  },
 });
 
 export default TaskRow;

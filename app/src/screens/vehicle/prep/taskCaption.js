@@ -15,11 +15,12 @@ const describePerson = (task, getMemberName) => {
   return task.assignee ? getMemberName(task.assignee) : 'Unassigned';
 };
 
-/** "Pat Prep · started 09:40". */
-export const formatTaskCaption = (task, getMemberName, now) => {
+/** "Pat Prep · started 09:40". The narrow `layout` omits the verb, which the status implies. */
+export const formatTaskCaption = (task, { getMemberName, now, layout }) => {
+  const person = describePerson(task, getMemberName);
   const verb = STATUS_VERBS[task.status];
-  return joinCaption([
-    describePerson(task, getMemberName),
-    verb && `${verb} ${formatShortTime(task.statusChangedAt, now)}`,
-  ]);
+  if (!verb) return person;
+
+  const time = formatShortTime(task.statusChangedAt, now);
+  return joinCaption([person, layout === 'wide' ? `${verb} ${time}` : time]);
 };

@@ -1,11 +1,5 @@
-import {
-  formatColour,
-  formatCount,
-  formatFuelType,
-  formatMakeAndModel,
-  formatMileage,
-  joinCaption,
-} from '@keyrail/domain/formatting';
+import { formatCount, formatMakeAndModel, joinCaption } from '@keyrail/domain/formatting';
+import { formatAge } from '@keyrail/domain/time';
 import { isLive } from '@keyrail/domain/vehicle';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,20 +11,15 @@ import SyncBadge from '../../../components/sync/SyncBadge.js';
 import NumberPlate from '../../../components/vehicle/NumberPlate.js';
 import StageBadge from '../../../components/vehicle/StageBadge.js';
 import { SPACING } from '../../../constants/theme.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { formatVehicleCaption } from '../../../utils/vehicleCaption.js';
 import KeyNumberControl from './KeyNumberControl.js';
 
-const formatSpecification = ({ isNew, colour, year, fuelType, mileage }) =>
-  joinCaption([
-    isNew && 'New',
-    colour && formatColour(colour),
-    year,
-    fuelType && formatFuelType(fuelType),
-    formatMileage(mileage),
-  ]);
-
-/** The plate, the key and the photos. `loadError` is the failure to fetch the photo list. */
-const SummaryCard = ({ vehicle, photos, loadError, children }) => {
-  const missingPhotoCount = loadError ? vehicle.photoCount - photos.length : 0;
+/** The plate, the key and the photos. `photoLoad` is `{ isLoading, error }` of the photo list. */
+const SummaryCard = ({ vehicle, photos, photoLoad, children }) => {
+  const now = useNow();
+  const age = isLive(vehicle) && formatAge(vehicle.createdAt, now);
+  const missingPhotoCount = Math.max(0, vehicle.photoCount - photos.length);
 
   return (
     <Card>
@@ -48,14 +37,19 @@ const SummaryCard = ({ vehicle, photos, loadError, children }) => {
           {isLive(vehicle) && <KeyNumberControl vehicle={vehicle} />}
         </Row>
         <Row wrap>
-          <Text variant="detail">{formatSpecification(vehicle)}</Text>
+          <Text variant="detail">{joinCaption([formatVehicleCaption(vehicle), age])}</Text>
           <SyncBadge vehicle={vehicle} />
         </Row>
       </View>
-      {(isLive(vehicle) || photos.length > 0) && (
-        <VehiclePhotos vehicle={vehicle} photos={photos} label="Gallery" />
+      {(isLive(vehicle) || vehicle.photoCount > 0) && (
+        <VehiclePhotos
+          vehicle={vehicle}
+          photos={photos}
+          placeholderCount={photoLoad.isLoading ? missingPhotoCount : 0}
+          label="Gallery"
+        />
       )}
-      {missingPhotoCount > 0 && (
+      {photoLoad.error && missingPhotoCount > 0 && (
         <Text variant="detail">{formatCount(missingPhotoCount, 'photo')} didn’t load.</Text>
       )}
       {children}
