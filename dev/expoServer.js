@@ -7,13 +7,13 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const PUBLIC_DIRECTORY = '.data/public';
 const RETRY_INTERVAL_MS = 250;
 
-const EXPO_ENVIRONMENT = {
+const buildExpoEnvironment = (hostType) => ({
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
   EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY,
-  // Without this Expo downloads a desktop debugger at start, and advertises itself over Bonjour.
-  EXPO_UNSTABLE_HEADLESS: '1',
-};
+  // Headless mode omits what only a phone needs: the QR code, Bonjour and the debugger download.
+  EXPO_UNSTABLE_HEADLESS: hostType === 'lan' ? '0' : '1',
+});
 
 /** Starts Expo on the development entry point. `hostType` is 'localhost' or 'lan'. */
 export const spawnExpo = (hostType, port, environment) => {
@@ -25,7 +25,7 @@ export const spawnExpo = (hostType, port, environment) => {
   const cliArguments = [EXPO_CLI_PATH, 'start', '--host', hostType, '--port', String(port)];
   return spawn(process.execPath, cliArguments, {
     cwd: import.meta.dirname,
-    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
+    env: { ...process.env, ...buildExpoEnvironment(hostType), ...environment },
     // Expo shows its QR code and reads its keyboard shortcuts only when it has the terminal.
     stdio: 'inherit',
   });

@@ -8,7 +8,7 @@ const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 const PORT_RANGE_SIZE = 50;
 
 const getLanAddress = async () => {
-  const { address, internal } = await lanNetwork({ noDhcp: true });
+  const { address, internal } = await lanNetwork();
   if (internal) throw new SetupError('No local network was found. Connect to one, or omit --lan.');
   return address;
 };

@@ -66,7 +66,7 @@ const runDevelopment = async () => {
     EXPO_PUBLIC_DEV_API_URL: api.url,
     EXPO_PUBLIC_DEV_TOOLS_URL: tools.url,
   });
-  // In a terminal Expo reads Ctrl-C itself, so its exit is what stops the other servers.
+  // With --lan Expo reads Ctrl-C itself, so its exit is what stops the other servers.
   for (const event of [...STOP_SIGNALS, 'exit']) process.on(event, () => expo.kill());
   buildWebBundle(app.url).then(
     () => printAddresses({ app, api, tools }, options),

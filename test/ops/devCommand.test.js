@@ -7,6 +7,7 @@ import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { createInterface } from 'node:readline';
 import { after, before, describe, it } from 'node:test';
+import { expect } from '@playwright/test';
 import { dropDatabase, hasDatabase } from '../../dev/database.js';
 import { getMediaDirectory } from '../../dev/server/devApi.js';
 import { createApiClient, readBody } from '../support/apiClient.js';
@@ -147,7 +148,8 @@ describe('npm run dev', { timeout: TIMEOUT_MS }, () => {
 
       await devCommand.interrupt();
 
-      assert.deepEqual(listRunningProcesses(devCommand.groupId), []);
+      // Metro's workers can exit a moment after their parent.
+      await expect.poll(() => listRunningProcesses(devCommand.groupId)).toEqual([]);
     });
   });
 });
