@@ -3,6 +3,7 @@ import SignInScreen from '../screens/auth/SignInScreen.js';
 import CheckInScreen from '../screens/checkIn/CheckInScreen.js';
 import NotFoundScreen from '../screens/common/NotFoundScreen.js';
 import EditVehicleScreen from '../screens/editVehicle/EditVehicleScreen.js';
+import SettingsScreen from '../screens/settings/SettingsScreen.js';
 import StockScreen from '../screens/stock/StockScreen.js';
 import VehicleScreen from '../screens/vehicle/VehicleScreen.js';
 import ImportScreen from '../screens/import/ImportScreen.js';
@@ -71,6 +72,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.settings,
+    component: SettingsScreen,
     placement: 'drawer',
     path: 'settings',
     title: 'Settings',
