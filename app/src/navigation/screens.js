@@ -1,3 +1,5 @@
+import { lazy } from 'react';
+
 import { ROUTES } from '../constants/routes.js';
 import SignInScreen from '../screens/auth/SignInScreen.js';
 import CheckInScreen from '../screens/checkIn/CheckInScreen.js';
@@ -6,7 +8,6 @@ import EditVehicleScreen from '../screens/editVehicle/EditVehicleScreen.js';
 import SettingsScreen from '../screens/settings/SettingsScreen.js';
 import StockScreen from '../screens/stock/StockScreen.js';
 import VehicleScreen from '../screens/vehicle/VehicleScreen.js';
-import ImportScreen from '../screens/import/ImportScreen.js';
 
 /**
  * Every screen of the app. `placement` is one of:
@@ -113,7 +114,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.import,
-    component: ImportScreen,
+    component: lazy(() => import('../screens/import/ImportScreen.js')),
     placement: 'stack',
     section: ROUTES.stock,
     path: 'import',
