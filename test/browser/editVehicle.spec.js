@@ -1,0 +1,37 @@
+import { checkIn, updateVehicle } from '../support/stock.js';
+import { expect, test } from './support/fixtures.js';
+import { fillFields, getButton, getField, waitForOnlyVehicle } from './support/vehicleForm.js';
+
+test('a new car gains its VRM and VIN, and a change that synced meanwhile is not sent', async ({
+  team,
+  openDevice,
+}) => {
+  const vehicle = await checkIn(team.sales, { vrm: null, lastSix: 'K47291', isNew: true });
+  const page = await openDevice({ user: team.sales, path: `/stock/${vehicle.id}/edit` });
+  await fillFields(page, { Registration: 'ab12 cde', VIN: 'wf0axxgchakk47291' });
+  await updateVehicle(team.manager, vehicle, { colour: 'Red' });
+  await expect(getField(page, 'Colour')).toHaveValue('Red');
+
+  const editRequest = page.waitForRequest((request) => request.method() === 'PATCH');
+  await getButton(page, 'Save').click();
+
+  expect((await editRequest).postDataJSON()).toEqual({ vrm: 'AB12CDE', vin: 'WF0AXXGCHAKK47291' });
+  await waitForOnlyVehicle(team.sales, { id: vehicle.id, vrm: 'AB12CDE', colour: 'Red' });
+});
+
+test('the browser’s Back asks before it discards typed text', async ({ team, openDevice }) => {
+  const vehicle = await checkIn(team.sales);
+  const page = await openDevice({ user: team.sales, path: `/stock/${vehicle.id}` });
+  await getButton(page, 'Edit').click();
+  await fillFields(page, { Model: 'Fiesta' });
+
+  await page.goBack();
+  await getButton(page, 'Keep editing').click();
+  await expect(getField(page, 'Model')).toHaveValue('Fiesta');
+  await expect(page).toHaveURL(`/stock/${vehicle.id}/edit`);
+
+  await page.goBack();
+  await getButton(page, 'Discard').click();
+  await expect(page.getByRole('region', { name: 'Vehicle detail' })).toBeVisible();
+  await expect(page).toHaveURL(`/stock/${vehicle.id}`);
+});
