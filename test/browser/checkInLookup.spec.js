@@ -7,6 +7,7 @@ const NO_RECORD_MESSAGE = 'No record – enter details manually';
 
 const test = baseTest.extend({
   /** The production DVLA client, connected to a local DVLA server. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   localRegistry: async ({}, provide) => {
     const localRegistry = await startLocalRegistry({ registers: ['dvla'] });
     await provide(localRegistry);

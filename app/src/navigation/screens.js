@@ -4,7 +4,6 @@ import { ROUTES } from '../constants/routes.js';
 import SignInScreen from '../screens/auth/SignInScreen.js';
 import CheckInScreen from '../screens/checkIn/CheckInScreen.js';
 import NotFoundScreen from '../screens/common/NotFoundScreen.js';
-import EditVehicleScreen from '../screens/editVehicle/EditVehicleScreen.js';
 import SettingsScreen from '../screens/settings/SettingsScreen.js';
 import StockScreen from '../screens/stock/StockScreen.js';
 import VehicleScreen from '../screens/vehicle/VehicleScreen.js';
@@ -96,7 +95,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.editVehicle,
-    component: EditVehicleScreen,
+    component: lazy(() => import('../screens/editVehicle/EditVehicleScreen.js')),
     placement: 'stack',
     section: ROUTES.stock,
     path: 'stock/:vehicleId/edit',
