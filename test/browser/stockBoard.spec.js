@@ -1,0 +1,101 @@
+import { readBody } from '../support/apiClient.js';
+import { checkIn, updateTask, updateVehicle } from '../support/stock.js';
+import { VIEWPORTS } from './support/devices.js';
+import { expect, test } from './support/fixtures.js';
+
+const getSearchField = (page) => page.getByRole('searchbox', { name: 'Search stock' });
+const getRows = (page) => page.getByTestId('vehicle-row');
+const getDetailPane = (page) => page.getByRole('region', { name: 'Vehicle detail' });
+
+/** The list recycles its rows, so their order on screen can differ from their order in the DOM. */
+const listPlatesFromTop = (page) =>
+  getRows(page).evaluateAll((rows) =>
+    rows
+      .sort(
+        (first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top,
+      )
+      .map((row) => row.innerText.split('\n')[0]),
+  );
+
+test('acceptance check 6: the car with key 14 is listed first for "14"', async ({
+  team,
+  openDevice,
+}) => {
+  await checkIn(team.sales, { vrm: 'AB12CDE', keyNumber: '14' });
+  await checkIn(team.sales, { vrm: 'SN68KVO', keyNumber: '141' });
+  await checkIn(team.sales, { vrm: 'YK14RZT', keyNumber: '7' });
+  await checkIn(team.sales, { vrm: 'DG73WPA', keyNumber: '31' });
+  const page = await openDevice({ user: team.sales });
+  await expect(getRows(page)).toHaveCount(4);
+
+  await getSearchField(page).pressSequentially('14');
+
+  await expect.poll(() => listPlatesFromTop(page)).toEqual(['AB12 CDE', 'SN68 KVO', 'YK14 RZT']);
+});
+
+test('the header total opens the cars that have no key', async ({ team, openDevice }) => {
+  await checkIn(team.sales, { vrm: 'AB12CDE', keyNumber: '14' });
+  await checkIn(team.sales, { vrm: 'SN68KVO' });
+  const page = await openDevice({ user: team.prep });
+
+  await page.getByRole('button', { name: '1 no key' }).click();
+
+  await expect(getRows(page)).toHaveText([/SN68 KVO.*No key/]);
+});
+
+test('a new search finds a car that the selected chip was hiding', async ({ team, openDevice }) => {
+  await checkIn(team.sales, { vrm: 'AB12CDE', keyNumber: '14' });
+  const inPrep = await checkIn(team.sales, { vrm: 'SN68KVO' });
+  await updateTask(team.prep, inPrep, 'mpc', { status: 'done' });
+  const page = await openDevice({ user: team.sales });
+  await page.getByRole('button', { name: 'In prep 1', exact: true }).click();
+  await expect(getRows(page)).toHaveText([/SN68 KVO.*1\/4/]);
+
+  await getSearchField(page).fill('14');
+
+  await expect(getRows(page)).toHaveText([/AB12 CDE/]);
+});
+
+test('search lists archived cars and history below the live results', async ({
+  team,
+  openDevice,
+}) => {
+  const archived = await checkIn(team.sales, { vrm: 'AB12CDE', make: 'Ford' });
+  await updateVehicle(team.sales, archived, { stage: 'archived' });
+  const live = await checkIn(team.sales, { vrm: 'SN68KVO' });
+  await readBody(team.sales.post(`/vehicles/${live.id}/comments`, { text: 'Parked by the Ford' }));
+  const page = await openDevice({ user: team.sales });
+
+  await getSearchField(page).fill('ford');
+
+  await expect(page.getByRole('group', { name: 'Archived cars' })).toContainText('AB12 CDE');
+  await expect(page.getByRole('group', { name: 'In history' })).toContainText('Parked by the Ford');
+});
+
+test('at a desk, "/", the arrow keys and Enter open a car', async ({ team, openDevice }) => {
+  const fiesta = await checkIn(team.sales, { make: 'Ford', model: 'Fiesta' });
+  await checkIn(team.sales, { make: 'Ford', model: 'Focus' });
+  await checkIn(team.sales, { make: 'Kia', model: 'Ceed' });
+  const page = await openDevice({ user: team.sales, viewport: 'desk' });
+  await expect(getRows(page)).toHaveCount(3);
+
+  await page.keyboard.type('/ford');
+  for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
+
+  await expect(getDetailPane(page)).toContainText('Ford Fiesta');
+  await expect(page).toHaveURL(`/stock/${fiesta.id}`);
+});
+
+test('resizing keeps the selected car and the typed search', async ({ team, openDevice }) => {
+  await checkIn(team.sales, { make: 'Ford', model: 'Fiesta' });
+  const page = await openDevice({ user: team.sales, viewport: 'tablet' });
+  await getSearchField(page).fill('fie');
+  await getRows(page).click();
+
+  await page.setViewportSize(VIEWPORTS.phone);
+  await expect(getSearchField(page)).toBeHidden();
+  await page.setViewportSize(VIEWPORTS.desk);
+
+  await expect(getDetailPane(page)).toContainText('Ford Fiesta');
+  await expect(getSearchField(page)).toHaveValue('fie');
+});
