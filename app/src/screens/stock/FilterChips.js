@@ -1,39 +1,63 @@
 import { STAGE_LABELS } from '@keyrail/domain/labels';
 import { STOCK_FILTERS } from '@keyrail/domain/stockFilters';
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import IconButton from '../../components/buttons/IconButton.js';
 import Chip from '../../components/inputs/Chip.js';
 import ChipRow from '../../components/inputs/ChipRow.js';
-import { SPACING } from '../../constants/theme.js';
+import { COLORS, SPACING } from '../../constants/theme.js';
 import { useBreakpoint } from '../../hooks/useBreakpoint.js';
 import { ARCHIVED_FILTER } from './boardFilter.js';
+import SpreadsheetMenu from './SpreadsheetMenu.js';
 
-const FilterChips = ({ vehicles, filter, onChange }) => {
-  const { isDesk } = useBreakpoint();
+/** `onExport` is used on a phone, where the spreadsheet menu shares this line. */
+const FilterChips = ({ vehicles, filter, onChange, onExport }) => {
+  const { isPhone } = useBreakpoint();
+  // A mouse cannot easily scroll sideways, so wider screens can wrap the chips instead.
+  const [isExpanded, setIsExpanded] = useState(false);
 
   const getChipProps = (chipFilter) => ({
     selected: chipFilter === filter,
     onPress: () => onChange(chipFilter === filter ? 'all' : chipFilter),
   });
 
-  // A mouse cannot easily scroll sideways, so the chips wrap at a desk.
   return (
-    <ChipRow label="Filters" overflow={isDesk ? 'wrap' : 'scroll'} style={styles.chips}>
-      {Object.entries(STOCK_FILTERS).map(([chipFilter, { label, isMatch }]) => (
-        <Chip
-          key={chipFilter}
-          label={label}
-          count={vehicles.filter(isMatch).length}
-          {...getChipProps(chipFilter)}
+    <View style={styles.row}>
+      <View style={styles.chipArea}>
+        <ChipRow
+          label="Filters"
+          overflow={isExpanded && !isPhone ? 'wrap' : 'scroll'}
+          style={styles.chips}
+        >
+          {Object.entries(STOCK_FILTERS).map(([chipFilter, { label, isMatch }]) => (
+            <Chip
+              key={chipFilter}
+              label={label}
+              count={vehicles.filter(isMatch).length}
+              {...getChipProps(chipFilter)}
+            />
+          ))}
+          <Chip label={STAGE_LABELS.archived} {...getChipProps(ARCHIVED_FILTER)} />
+        </ChipRow>
+      </View>
+      {isPhone ? (
+        <SpreadsheetMenu onExport={onExport} />
+      ) : (
+        <IconButton
+          icon={isExpanded ? 'expand-less' : 'expand-more'}
+          label="All filters"
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
-      ))}
-      <Chip label={STAGE_LABELS.archived} {...getChipProps(ARCHIVED_FILTER)} />
-    </ChipRow>
+      )}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  chipArea: { flex: 1, borderRightWidth: 1, borderColor: COLORS.border },
   chips: { paddingHorizontal: SPACING.gutter },
 });
 

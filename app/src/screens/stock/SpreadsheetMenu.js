@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 
 import IconButton from '../../components/buttons/IconButton.js';
 import OptionPicker from '../../components/overlays/OptionPicker.js';
@@ -23,4 +23,4 @@ const SpreadsheetMenu = ({ onExport }) => {
   );
 };
 
-export default memo(SpreadsheetMenu);
+export default SpreadsheetMenu;

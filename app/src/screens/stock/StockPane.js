@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import ExportSheet from '../../components/export/ExportSheet.js';
 import SearchField from '../../components/inputs/SearchField.js';
-import Row from '../../components/layout/Row.js';
 import PlateScanButton from '../../components/vehicleForm/PlateScanButton.js';
 import { ROUTES } from '../../constants/routes.js';
 import { COLORS, SPACING } from '../../constants/theme.js';
@@ -14,7 +13,6 @@ import { ARCHIVED_FILTER, filterVehicles } from './boardFilter.js';
 import CheckInButton from './CheckInButton.js';
 import FilterChips from './FilterChips.js';
 import ServerResults from './ServerResults.js';
-import SpreadsheetMenu from './SpreadsheetMenu.js';
 import StockEmptyState from './StockEmptyState.js';
 import StockList from './StockList.js';
 import { useBoardKeyboard } from './useBoardKeyboard.js';
@@ -81,12 +79,12 @@ const StockPane = ({
           }
           style={styles.searchField}
         />
-        <Row gap={0}>
-          <View style={styles.filters}>
-            <FilterChips vehicles={vehicles} filter={filter} onChange={onFilterChange} />
-          </View>
-          {isPhone && <SpreadsheetMenu onExport={onExportOpen} />}
-        </Row>
+        <FilterChips
+          vehicles={vehicles}
+          filter={filter}
+          onChange={onFilterChange}
+          onExport={onExportOpen}
+        />
       </View>
       <StockList
         vehicles={results}
@@ -125,7 +123,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   searchField: { marginHorizontal: SPACING.gutter },
-  filters: { flex: 1 },
 });
 
 export default StockPane;
