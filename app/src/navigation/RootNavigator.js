@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
+import { Suspense } from 'react';
 
 import { ROUTES } from '../constants/routes.js';
 import { COLORS } from '../constants/theme.js';
@@ -27,6 +28,10 @@ const renderScreen = ({ name, component, title }) => (
   <Stack.Screen key={name} name={name} component={component} options={{ title }} />
 );
 
+const renderSessionScreenLayout = ({ children }) => (
+  <Suspense fallback={<LaunchScreen />}>{children}</Suspense>
+);
+
 const renderStackScreenLayout = (layoutProps) => <StackScreenLayout {...layoutProps} />;
 
 /** Mounts only the screens that the session's status allows. */
@@ -45,7 +50,9 @@ const RootNavigator = () => {
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{ headerShown: false, animation: isDesk ? 'none' : 'default' }}
       >
-        {sessionScreens.map(renderScreen)}
+        <Stack.Group screenLayout={renderSessionScreenLayout}>
+          {sessionScreens.map(renderScreen)}
+        </Stack.Group>
         {isActive && (
           <>
             <Stack.Screen name={ROUTES.drawer} component={DrawerNavigator} />
