@@ -1,6 +1,15 @@
 import { loadStock } from './loadStock.js';
 import { loadTeam } from './loadTeam.js';
 
+/** The team has read its alerts up to yesterday, and none of the replayed ones is e-mailed. */
+const markOldAlertsRead = ({ database, clock }, workspace) =>
+  database.system.query(
+    `UPDATE notifications
+     SET is_email_pending = false, is_read = is_read OR created_at < $1::timestamptz - interval '1 day'
+     WHERE workspace_id = $2`,
+    [clock.now(), workspace.id],
+  );
+
 /**
  * Loads the demo dealership into a running server, dated from the server's clock.
  *
@@ -10,5 +19,6 @@ import { loadTeam } from './loadTeam.js';
 export const loadDemoDealership = async (server) => {
   const team = await loadTeam(server);
   await loadStock(server.context, team);
+  await markOldAlertsRead(server.context, team.workspace);
   return team;
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { ALERT_TOPICS } from '../alerts/topics.js';
 import { LIMITS, ROLES } from '../constants.js';
 import {
   displayNameSchema,
@@ -62,3 +63,7 @@ export const decisionSchema = z
     path: ['reason'],
     message: 'Give a reason for rejecting this.',
   });
+
+export const alertPreferencesSchema = z
+  .object({ topics: z.array(z.enum(ALERT_TOPICS)), isEmailEnabled: z.boolean() })
+  .partial();

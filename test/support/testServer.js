@@ -25,8 +25,11 @@ export const startTestServer = async ({ environment = {}, services = {} } = {}) 
   const { clock = createTestClock() } = services;
   const instances = [];
 
+  /** Stops the server and its peers, and keeps the database, inbox and clock for `startPeer`. */
+  const stopInstances = () => Promise.all(instances.map((instance) => instance.stop()));
+
   const stop = async () => {
-    await Promise.all(instances.map((instance) => instance.stop()));
+    await stopInstances();
     await Promise.all([inbox.stop(), database?.drop()]);
   };
 
@@ -48,6 +51,11 @@ export const startTestServer = async ({ environment = {}, services = {} } = {}) 
       clock,
       databaseUrl: settings.databaseUrl,
       anonymous: createApiClient(instance.url),
+      /** Advances the clock by `durationMs`, and then runs every job once. */
+      runJobsAfter: (durationMs) => {
+        clock.advanceBy(durationMs);
+        return instance.runJobs();
+      },
       /** Runs SQL as the table owner, outside the policies. */
       query: system.query,
       /** Runs SQL as a request by `user` would, under the policies and guards. */
@@ -56,7 +64,7 @@ export const startTestServer = async ({ environment = {}, services = {} } = {}) 
   };
 
   try {
-    return { ...(await startPeer()), startPeer, stop };
+    return { ...(await startPeer()), startPeer, stopInstances, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -9,11 +9,15 @@ const authenticateRequest = async (request) => {
   request.caller = await request.context.authenticator.authenticateToken(getBearerToken(request));
 };
 
+const assertAccess = ({ state, role }, permission) => {
+  if (state !== 'active') throw createInactiveMemberError();
+  assertPermission(role, permission);
+};
+
 /** Like `authenticateRequest`, and throws unless the caller is active and has `permission`. */
 export const authorizeRequest = async (request, permission) => {
   await authenticateRequest(request);
-  if (request.caller.state !== 'active') throw createInactiveMemberError();
-  assertPermission(request.caller.role, permission);
+  assertAccess(request.caller, permission);
 };
 
 export const requireSignIn = async (request, _response, next) => {
@@ -28,3 +32,11 @@ export const requirePermission = (permission) => async (request, _response, next
 
 /** For command routes. The domain checks the role later, so a replay survives a demotion. */
 export const requireActiveMember = requirePermission('viewStock');
+
+/** Like `requireActiveMember`, and also accepts a session's feed token. */
+export const requireFeedAccess = async (request, _response, next) => {
+  const { authenticator } = request.context;
+  request.caller = await authenticator.authenticateFeedReader(getBearerToken(request));
+  assertAccess(request.caller, 'viewStock');
+  next();
+};

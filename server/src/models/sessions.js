@@ -52,3 +52,14 @@ export const deleteUserSessions = (db, userId) =>
 
 export const deleteSessionsUnusedSince = (db, time) =>
   db.query(sql`DELETE FROM sessions WHERE last_used_at <= ${time}`);
+
+export const updateFeedTokenHash = (db, tokenHash, feedTokenHash) =>
+  db.query(sql`
+    UPDATE sessions SET feed_token_hash = ${feedTokenHash} WHERE token_hash = ${tokenHash}`);
+
+/** The token hash of the session that a feed token belongs to, or null. */
+export const findFeedSessionHash = async (db, feedTokenHash) => {
+  const { rows } = await db.query(sql`
+    SELECT token_hash FROM sessions WHERE feed_token_hash = ${feedTokenHash}`);
+  return rows[0]?.token_hash ?? null;
+};

@@ -6,6 +6,7 @@ import { disableCaching } from '../middleware/caching.js';
 import { parseJsonBody } from '../middleware/jsonBody.js';
 import accountRoutes from './accountRoutes.js';
 import lookupRoutes from './lookupRoutes.js';
+import notificationRoutes from './notificationRoutes.js';
 import photoRoutes from './photoRoutes.js';
 import spreadsheetRoutes from './spreadsheetRoutes.js';
 import teamRoutes from './teamRoutes.js';
@@ -24,6 +25,7 @@ router.use(accountRoutes);
 router.use(teamRoutes);
 router.use(vehicleRoutes);
 router.use(photoRoutes);
+router.use(notificationRoutes);
 router.use(lookupRoutes);
 router.use(spreadsheetRoutes);
 

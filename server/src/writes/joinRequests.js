@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { listJoinRequestAlerts } from '@keyrail/domain/alerts/changeAlerts';
 import { createAlreadyDecidedError } from '@keyrail/domain/commands/approval';
 import { DEFAULT_ROLE } from '@keyrail/domain/constants';
 import { assertPermission } from '@keyrail/domain/permissions';
 import { findJoinRequest, saveApproval } from '../models/approvals.js';
 import { findMembership, updateMembership, upsertMembership } from '../models/memberships.js';
+import { recordAlerts } from './alerts.js';
 
 /** Stores an approval of kind membership as it is opened, decided or withdrawn. */
-const saveJoinRequest = (write, approval) => saveApproval(write.db, write.workspace.id, approval);
+const saveJoinRequest = async (write, approval) => {
+  await saveApproval(write.db, write.workspace.id, approval);
+  await recordAlerts(write, listJoinRequestAlerts(approval, write.members), [approval]);
+};
 
 /** Makes the write's user a pending member, with an approval for the admins to decide. */
 export const openJoinRequest = async (write, displayName) => {

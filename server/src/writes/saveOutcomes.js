@@ -1,10 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
+import { listCommandAlerts } from '@keyrail/domain/alerts/changeAlerts';
 import { findTask } from '@keyrail/domain/tasks';
 import { saveApproval } from '../models/approvals.js';
 import { buildEventSearchText, insertEvents } from '../models/historyEvents.js';
 import { insertTasks, updateTasks } from '../models/tasks.js';
 import { insertVehicles, updateVehicles } from '../models/vehicles.js';
 import { reserveRevisions } from '../models/workspaces.js';
+import { recordAlerts } from './alerts.js';
 
 /** One `{ storedVehicle, vehicle }` for each vehicle: before its first command and after its last. */
 const mergeOutcomes = (outcomes) => {
@@ -58,7 +60,8 @@ const listEventRecords = ({ workspace, receivedAt }, outcomes) =>
 export const saveOutcomes = async (write, outcomes) => {
   await saveVehicles(write, outcomes);
   await insertEvents(write.db, listEventRecords(write, outcomes));
-  for (const approval of outcomes.flatMap(({ approvals }) => approvals)) {
-    await saveApproval(write.db, write.workspace.id, approval);
-  }
+  const approvals = outcomes.flatMap((outcome) => outcome.approvals);
+  for (const approval of approvals) await saveApproval(write.db, write.workspace.id, approval);
+  const alerts = outcomes.flatMap((outcome) => listCommandAlerts(outcome, write.members));
+  await recordAlerts(write, alerts, approvals);
 };

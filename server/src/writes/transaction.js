@@ -41,6 +41,14 @@ export const writeAsAccountOwner = (context, { userId, workspaceId }, callback) 
     }),
   );
 
+/** Runs `callback(write)` for a job, outside the policies. The write has no `actor`. */
+export const writeAsSystem = (context, workspaceId, callback) =>
+  context.database.enqueueWriter(workspaceId, () =>
+    context.database.runAsSystem(async (db) =>
+      callback(await beginWrite(context, db, workspaceId)),
+    ),
+  );
+
 /**
  * Runs `apply` and stores its result under `idempotency` (`{ userId, key, operation }`), or returns
  * the result stored there before. Results are kept for good, so they hold ids and not whole records.
