@@ -7,13 +7,18 @@ const IDLE_TIMEOUT_MS = 5 * 60_000;
 const READ_TIMEOUT_MS = 60_000;
 const MAX_HEAP_MEGABYTES = 1024;
 
+const READ_TASK = { filename: import.meta.resolve('./readTask.js'), name: 'readFile' };
+const WRITE_TASK = {
+  filename: import.meta.resolve('./writing/writeStockFile.js'),
+  name: 'writeStockFile',
+};
+
 const isResourceLimitError = (error) =>
   error.name === 'AbortError' || error.code === 'ERR_WORKER_OUT_OF_MEMORY';
 
 /** Reads and writes spreadsheets in worker threads, which start on first use. */
 export const createSpreadsheets = () => {
   const pool = new Piscina({
-    filename: new URL('./worker.js', import.meta.url).href,
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
@@ -24,7 +29,7 @@ export const createSpreadsheets = () => {
     const { stockFile, refusal } = await pool
       .run(
         { bytes, options, now: now.getTime() },
-        { name: 'readFile', signal: AbortSignal.timeout(READ_TIMEOUT_MS) },
+        { ...READ_TASK, signal: AbortSignal.timeout(READ_TIMEOUT_MS) },
       )
       .catch((error) => {
         if (!isResourceLimitError(error)) throw error;
@@ -40,7 +45,7 @@ export const createSpreadsheets = () => {
     const rows = vehicles.map((vehicle) =>
       EXPORT_COLUMNS.map(({ getValue }) => getValue(vehicle, now)),
     );
-    return Buffer.from(await pool.run({ rows, format }, { name: 'writeFile' }));
+    return Buffer.from(await pool.run({ rows, format }, WRITE_TASK));
   };
 
   return { readStockFile, writeStockFile, close: () => pool.destroy() };

@@ -1,6 +1,5 @@
 import { createUnreadableFileError } from '../fileErrors.js';
 import { readDelimitedRows } from './readDelimitedRows.js';
-import { readWorkbookSheets } from './readWorkbookSheets.js';
 
 const SIGNATURE_BYTES = 64;
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -36,6 +35,10 @@ export const readSheets = async (buffer) => {
     signature.test(leadingBytes),
   );
   if (unsupportedFormat) throw createUnreadableFileError(unsupportedFormat.message);
-  if (leadingBytes.startsWith(ZIP_SIGNATURE)) return readWorkbookSheets(buffer);
+  if (leadingBytes.startsWith(ZIP_SIGNATURE)) {
+    // Loaded on demand: the XLSX libraries double the time that a worker takes to start.
+    const { readWorkbookSheets } = await import('./readWorkbookSheets.js');
+    return readWorkbookSheets(buffer);
+  }
   return [{ name: null, rows: readDelimitedRows(buffer) }];
 };

@@ -35,5 +35,5 @@ const WRITERS = {
     ).toBuffer(),
 };
 
-/** Writes `rows` of values, in the order of EXPORT_COLUMNS, as a 'csv' or 'xlsx' file. */
-export const writeStockFile = async (rows, format) => WRITERS[format](rows);
+/** A worker task: writes `rows` of values, in the order of EXPORT_COLUMNS, as a 'csv' or 'xlsx' file. */
+export const writeStockFile = async ({ rows, format }) => WRITERS[format](rows);

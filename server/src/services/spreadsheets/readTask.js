@@ -1,6 +1,5 @@
 import { KeyrailError } from '@keyrail/domain/errors';
 import { readStockFile } from './readStockFile.js';
-import { writeStockFile } from './writing/writeStockFile.js';
 
 /** A refusal is returned as data, because a thrown error loses its status between threads. */
 export const readFile = async ({ bytes, options, now }) => {
@@ -12,5 +11,3 @@ export const readFile = async ({ bytes, options, now }) => {
     return { refusal: { status: error.status, code: error.code, message: error.message } };
   }
 };
-
-export const writeFile = ({ rows, format }) => writeStockFile(rows, format);
