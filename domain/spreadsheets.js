@@ -1,4 +1,7 @@
+import { STAGE_LABELS } from './labels.js';
+import { STOCK_FILTERS } from './stockFilters.js';
 import { formatUkDate } from './time.js';
+import { isLive } from './vehicle.js';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -44,5 +47,10 @@ export const SPREADSHEET_MIME_TYPES = {
 };
 
 export const DATE_ORDER_LABELS = { dayFirst: 'Day first', monthFirst: 'Month first' };
+
+export const EXPORT_FILTERS = {
+  ...STOCK_FILTERS,
+  archived: { label: STAGE_LABELS.archived, isMatch: (vehicle) => !isLive(vehicle) },
+};
 
 export const buildExportFileName = (format, time) => `Stock ${formatUkDate(time)}.${format}`;

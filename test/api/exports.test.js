@@ -65,6 +65,13 @@ test('an export omits archived cars and those of other dealerships', async () =>
   assert.deepEqual(await listExportedMarks(admin), []);
 });
 
+test('the Archived filter exports archived cars alone', async () => {
+  const { admin } = await createWorkspace(server);
+  await commitStockFile(admin, 'Reg,Status\nAB12CDE,Archived\nCD34EFG,Sold');
+
+  assert.deepEqual(await listExportedMarks(admin, { filter: 'archived' }), ['AB12CDE']);
+});
+
 test('an export holds every car of a stock that is read in several pages', async () => {
   const { admin } = await createWorkspace(server);
   await commitStockFile(admin, Papa.unparse(createStockRows(1001)));

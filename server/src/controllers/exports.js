@@ -1,16 +1,15 @@
 import { parseInput } from '@keyrail/domain/schemas/parseInput';
 import { createLineSchema } from '@keyrail/domain/schemas/primitives';
-import { buildExportFileName } from '@keyrail/domain/spreadsheets';
+import { buildExportFileName, EXPORT_FILTERS } from '@keyrail/domain/spreadsheets';
 import { rankVehicles } from '@keyrail/domain/search';
-import { STOCK_FILTERS } from '@keyrail/domain/stockFilters';
 import { compareByArrival } from '@keyrail/domain/vehicle';
 import { z } from 'zod/v3';
-import { listLiveVehicles } from '../models/stockFiles.js';
+import { listAllVehicles, listLiveVehicles } from '../models/stockFiles.js';
 import { MAX_SEARCH_LENGTH } from './support/paging.js';
 import { readAsCaller } from './support/requestRead.js';
 
 const exportQuerySchema = z.object({
-  filter: z.enum(Object.keys(STOCK_FILTERS)).default('all'),
+  filter: z.enum(Object.keys(EXPORT_FILTERS)).default('all'),
   q: createLineSchema('A search', MAX_SEARCH_LENGTH).default(''),
 });
 
@@ -18,8 +17,9 @@ const exportQuerySchema = z.object({
 export const createExportHandler = (format) => async (request, response) => {
   const { spreadsheets, clock } = request.context;
   const { filter, q } = parseInput(exportQuerySchema, request.query);
-  const liveVehicles = await readAsCaller(request, listLiveVehicles);
-  const vehicles = liveVehicles.filter(STOCK_FILTERS[filter].isMatch).sort(compareByArrival);
+  const listVehicles = filter === 'archived' ? listAllVehicles : listLiveVehicles;
+  const storedVehicles = await readAsCaller(request, listVehicles);
+  const vehicles = storedVehicles.filter(EXPORT_FILTERS[filter].isMatch).sort(compareByArrival);
   const content = await spreadsheets.writeStockFile(rankVehicles(vehicles, q), format, clock.now());
   response.attachment(buildExportFileName(format, clock.now())).send(content);
 };

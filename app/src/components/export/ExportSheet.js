@@ -1,6 +1,6 @@
 import { formatCount, joinCaption } from '@keyrail/domain/formatting';
 import { rankVehicles } from '@keyrail/domain/search';
-import { STOCK_FILTERS } from '@keyrail/domain/stockFilters';
+import { EXPORT_FILTERS } from '@keyrail/domain/spreadsheets';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -31,7 +31,7 @@ const FORMATS = [
   },
 ];
 
-/** Exports the board as it is shown. `filter` is a key of STOCK_FILTERS; `query` is the search. */
+/** Exports the board as it is shown. `filter` is a key of EXPORT_FILTERS; `query` is the search. */
 const ExportSheet = ({ filter, query, onClose }) => {
   const vehicles = useVehicles();
   const isOffline = useIsOffline();
@@ -43,13 +43,15 @@ const ExportSheet = ({ filter, query, onClose }) => {
     onClose();
   });
 
-  const { label, isMatch } = STOCK_FILTERS[filter];
+  const { label, isMatch } = EXPORT_FILTERS[filter];
   const vehicleCount = rankVehicles(vehicles.filter(isMatch), query).length;
+  // Archived cars are not on the device, so they cannot be counted here.
+  const subject = filter === 'archived' ? 'archived cars' : formatCount(vehicleCount, 'car');
   const searchText = query.trim() && `“${query.trim()}”`;
 
   return (
     <Sheet
-      title={`Export ${formatCount(vehicleCount, 'car')}`}
+      title={`Export ${subject}`}
       subtitle={joinCaption([label, searchText])}
       onClose={onClose}
     >
