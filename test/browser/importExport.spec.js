@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 
 import { readBody } from '../support/apiClient.js';
-import { createStockRows, getSamplePath } from '../support/spreadsheets.js';
+import { commitStockFile, createStockRows, getSamplePath } from '../support/spreadsheets.js';
 import { listAccessibilityViolations } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -34,8 +34,9 @@ test('a manager previews the office key list, imports it and downloads the skipp
   team,
   openDevice,
 }) => {
-  const page = await openDevice({ user: team.manager, path: '/import', viewport: 'desk' });
+  const page = await openDevice({ user: team.manager, viewport: 'desk' });
 
+  await clickButton(page, 'Import a spreadsheet');
   await chooseSample(page, 'office-key-list.csv');
   await expect(page.getByText('Driver’s mat missing – £25')).toBeVisible();
   await expect(page.getByText('Key 8 is on 004729')).toBeVisible();
@@ -46,7 +47,9 @@ test('a manager previews the office key list, imports it and downloads the skipp
   expect(await downloadText(page, 'Download skipped rows')).toContain(
     '13,SN68KVO is already on line 5.',
   );
-  expect((await readBody(team.sales.get('/vehicles'))).vehicles).toHaveLength(6);
+
+  await clickButton(page, 'Go to stock');
+  await expect(page.getByTestId('vehicle-row')).toHaveCount(6);
 });
 
 test('a changed column and stage apply to what is imported', async ({ team, openDevice }) => {
@@ -74,4 +77,16 @@ test('a long preview renders only the rows near the screen', async ({ team, open
 
   await expect(page.getByLabel('Key 1', { exact: true })).toBeVisible();
   expect(await page.getByText('Scuff on rear arch').count()).toBeLessThan(100);
+});
+
+test('the board exports the cars that its filter shows', async ({ team, openDevice }) => {
+  await commitStockFile(team.manager, 'Reg,Key\nAB12CDE,14\nCD34EFG,');
+  const page = await openDevice({ user: team.sales, viewport: 'desk' });
+
+  await clickButton(page, /^No key 1/);
+  await clickButton(page, 'Export');
+  await expect(page.getByText('Export 1 car')).toBeVisible();
+  const { data } = Papa.parse((await downloadText(page, 'CSV file')).trim(), { header: true });
+
+  expect(data).toMatchObject([{ Reg: 'CD34EFG' }]);
 });
