@@ -14,7 +14,7 @@ import IconButton from '../buttons/IconButton.js';
 import AuthenticatedImage from '../images/AuthenticatedImage.js';
 import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
 
-const MAX_SCALE = 4;
+const MAX_SCALE = 3;
 const MOUNTED_PHOTO_COUNT = 3;
 const ARROW_KEY_OFFSETS = { ArrowLeft: -1, ArrowRight: 1 };
 

@@ -1,7 +1,9 @@
+import { formatCount } from '@keyrail/domain/formatting';
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme.js';
+import Badge from '../display/Badge.js';
 import Row from '../layout/Row.js';
 import AddPhotoTile, { listAddPhotoTiles } from './AddPhotoTile.js';
 import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
@@ -13,6 +15,7 @@ const TILE_HEIGHT = 2 * SIZES.touchTarget + SPACING.sm;
 const TILE_WIDTH = 120;
 const ITEM_WIDTH = TILE_WIDTH + SPACING.sm;
 const INITIAL_TILE_COUNT = 8;
+const MIN_LABELLED_PHOTO_COUNT = 5;
 
 const getItemLayout = (_photos, index) => ({
   index,
@@ -83,6 +86,9 @@ const PhotoStrip = ({
           />
         )}
       />
+      {photos.length >= MIN_LABELLED_PHOTO_COUNT && (
+        <Badge label={formatCount(photos.length, 'photo')} tone="charcoal" style={styles.count} />
+      )}
       {addTiles.length > 0 && (
         <View style={styles.addTiles}>
           {addTiles.map((tileProps) => (
@@ -110,6 +116,7 @@ const styles = StyleSheet.create({
   tile: { width: TILE_WIDTH, height: TILE_HEIGHT },
   placeholder: { borderRadius: RADII.md, backgroundColor: COLORS.photoBackground },
   separator: { width: SPACING.sm },
+  count: { position: 'absolute', top: SPACING.xs, left: SPACING.xs, pointerEvents: 'none' },
   addTiles: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -44,7 +44,7 @@ const VehiclePage = ({ vehicleId, renderActions }) => {
           <VehicleNotices vehicle={vehicle} />
           <SummaryCard vehicle={vehicle} photos={photos} photoLoad={details}>
             {isLive(vehicle) && renderActions?.(vehicle)}
-            {isLive(vehicle) && <RoleLimitNote />}
+            {isLive(vehicle) && <RoleLimitNote permission="editVehicle" />}
           </SummaryCard>
           <PrepCard vehicle={vehicle} photos={photos} layout={layout} />
           <DetailsCard vehicle={vehicle} />

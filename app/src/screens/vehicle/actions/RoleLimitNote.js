@@ -6,9 +6,9 @@ import Row from '../../../components/layout/Row.js';
 import { COLORS, SPACING } from '../../../constants/theme.js';
 import { usePermission } from '../../../hooks/useTeam.js';
 
-/** Says why the vehicle's actions are disabled, to a member who may not use them. */
-const RoleLimitNote = () => {
-  const { isAllowed, denialReason } = usePermission('editVehicle');
+/** Says why a control is disabled, to a member who lacks `permission`. */
+const RoleLimitNote = ({ permission }) => {
+  const { isAllowed, denialReason } = usePermission(permission);
   if (isAllowed) return null;
 
   return (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Text from '../../../components/base/Text.js';
@@ -10,15 +10,30 @@ import { useAction } from '../../../hooks/useAction.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { showErrorToast } from '../../../utils/toast.js';
 import TimelineEntry from './TimelineEntry.js';
-import { groupPhotoEvents, TIMELINE_FILTERS } from './timelineEvents.js';
+import { groupPhotoEvents, isPhotoEvent, TIMELINE_FILTERS } from './timelineEvents.js';
 
 const PAGE_SIZE = 20;
 const MIN_FILTERABLE_EVENT_COUNT = 5;
 
+/** Loads the next page while the last one ends in a run of photos, so that its count is whole. */
+const useCompletePhotoRun = ({ events, hasOlderEvents, onLoadOlder }) => {
+  const oldestEvent = events.at(-1);
+  const boundaryEventId = hasOlderEvents && isPhotoEvent(oldestEvent) ? oldestEvent.id : null;
+  // After a failure, "Show older" repeats the request and reports its error.
+  const loadOlderPage = useEffectEvent(() => onLoadOlder().catch(() => {}));
+
+  useEffect(() => {
+    if (boundaryEventId !== null) loadOlderPage();
+  }, [boundaryEventId]);
+};
+
+/** `events` is newest first, and not empty. */
 const Timeline = ({ events, hasOlderEvents, onLoadOlder }) => {
   const now = useNow();
   const [selectedFilter, setSelectedFilter] = useState(TIMELINE_FILTERS[0]);
   const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
+  useCompletePhotoRun({ events, hasOlderEvents, onLoadOlder });
+
   const entries = groupPhotoEvents(events.filter(selectedFilter.matches));
   const filters = TIMELINE_FILTERS.filter(
     (filter) => hasOlderEvents || filter === selectedFilter || events.some(filter.matches),

@@ -6,7 +6,7 @@ const PHOTO_EVENT_TYPES = ['photo_added', 'photo_removed'];
 
 const matchTypes = (eventTypes) => (event) => eventTypes.includes(event.type);
 
-const isPhotoEvent = matchTypes(PHOTO_EVENT_TYPES);
+export const isPhotoEvent = matchTypes(PHOTO_EVENT_TYPES);
 
 export const isMessageEvent = ({ type, details }) => type === 'comment' || details.field === 'note';
 

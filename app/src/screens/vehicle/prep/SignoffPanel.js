@@ -1,8 +1,12 @@
 import { formatRelativeTime } from '@keyrail/domain/time';
 import { findPendingApproval, getSignoffBlocker, isLive } from '@keyrail/domain/vehicle';
+import { useId } from 'react';
+import { StyleSheet } from 'react-native';
 
+import Text from '../../../components/base/Text.js';
 import Button from '../../../components/buttons/Button.js';
 import Notice from '../../../components/feedback/Notice.js';
+import Row from '../../../components/layout/Row.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useServerRequest } from '../../../hooks/useServerRequest.js';
@@ -16,6 +20,7 @@ const OFFLINE_REASON = 'Requesting sign-off needs a connection.';
 const RequestSignoffButton = ({ vehicle }) => {
   const { request } = useServerRequest();
   const isOffline = useIsOffline();
+  const reasonId = useId();
 
   const requestSignoff = async () => {
     const data = { kind: 'prep_signoff', targetId: vehicle.id };
@@ -26,15 +31,20 @@ const RequestSignoffButton = ({ vehicle }) => {
   const disabledReason = getSignoffBlocker(vehicle) ?? (isOffline ? OFFLINE_REASON : null);
 
   return (
-    <Button
-      label="Request sign-off"
-      icon="verified"
-      variant={disabledReason ? 'outline' : 'dark'}
-      size="small"
-      disabledReason={disabledReason}
-      busy={signoffRequest.isBusy}
-      onPress={signoffRequest.run}
-    />
+    <Row wrap style={styles.request}>
+      <Text id={reasonId} variant="caption" style={styles.reason}>
+        {disabledReason ?? 'Ask again once it’s put right.'}
+      </Text>
+      <Button
+        label="Request sign-off"
+        variant={disabledReason ? 'outline' : 'dark'}
+        size="small"
+        aria-describedby={reasonId}
+        disabled={disabledReason !== null}
+        busy={signoffRequest.isBusy}
+        onPress={signoffRequest.run}
+      />
+    </Row>
   );
 };
 
@@ -72,5 +82,10 @@ const SignoffPanel = ({ vehicle }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  request: { justifyContent: 'flex-end' },
+  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});
 
 export default SignoffPanel;
