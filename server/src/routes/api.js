@@ -7,6 +7,7 @@ import { parseJsonBody } from '../middleware/jsonBody.js';
 import accountRoutes from './accountRoutes.js';
 import lookupRoutes from './lookupRoutes.js';
 import notificationRoutes from './notificationRoutes.js';
+import ocrRoutes from './ocrRoutes.js';
 import photoRoutes from './photoRoutes.js';
 import spreadsheetRoutes from './spreadsheetRoutes.js';
 import teamRoutes from './teamRoutes.js';
@@ -27,6 +28,7 @@ router.use(vehicleRoutes);
 router.use(photoRoutes);
 router.use(notificationRoutes);
 router.use(lookupRoutes);
+router.use(ocrRoutes);
 router.use(spreadsheetRoutes);
 
 export default router;

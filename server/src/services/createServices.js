@@ -1,6 +1,7 @@
 import { createLogger } from './logger.js';
 import { createMailer } from './mailer.js';
 import { createDatabaseMediaStore } from './mediaStore.js';
+import { createOcr } from './ocr/createOcr.js';
 import { createRegistry } from './registry/createRegistry.js';
 import { createSpreadsheets } from './spreadsheets/createSpreadsheets.js';
 
@@ -17,6 +18,7 @@ export const createServices = (settings, overrides) => {
     logger,
     mailer: createMailer(settings),
     mediaStore: createDatabaseMediaStore(),
+    ocr: createOcr(),
     registry: createRegistry({ dvla: settings.dvla, dvsa: settings.dvsa, clock, logger }),
     spreadsheets: createSpreadsheets(),
     ...overrides,

@@ -62,6 +62,15 @@ export const preparePhoto = async (upload) => {
   return { content: data, thumbnail: thumbnail.data, width: info.width, height: info.height };
 };
 
+const setRgbFormat = (pipeline) =>
+  pipeline.flatten({ background: 'white' }).toColourspace('srgb').raw();
+
+/** Returns an image that passed assertAcceptedImage as `{ data, width, height }` in 8-bit RGB. */
+export const decodePixels = async (upload) => {
+  const { data, info } = await convertImage(upload, PHOTO_LONG_EDGE_PX, setRgbFormat);
+  return { data, width: info.width, height: info.height };
+};
+
 /** Checks an uploaded logo, and returns it as PNG, which keeps its transparency. */
 export const prepareLogo = async (upload) => {
   await assertAcceptedImage(upload);

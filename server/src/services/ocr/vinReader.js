@@ -1,0 +1,112 @@
+import { rankCandidates, selectCandidates } from '@keyrail/domain/readings/candidates';
+import { getGlyphConfidence, toWords } from '@keyrail/domain/readings/glyphs';
+import { findVinMatches, getVinLikelihood } from '@keyrail/domain/readings/vins';
+
+import { deskewImage } from './images.js';
+import { readLines, rereadLines, selectBestReadings } from './lines.js';
+import { alignRegion, getAspectRatio, isSameLine, reverseRegion } from './regions.js';
+
+const MIN_ASPECT_RATIO = 2.5;
+const TYPICAL_ASPECT_RATIO = 9;
+const ORIENTATION_SAMPLE_COUNT = 3;
+const DECISIVE_LEGIBILITY_MARGIN = 8;
+const MIN_LEGIBLE_SHARE = 0.85;
+const SUFFICIENT_CONFIDENCE = 0.3;
+const MIN_VIN_FRAGMENT_LENGTH = 13;
+const BARCODE_WEIGHT = 5;
+
+/** `defaultAngle` applies until text is found: the detector merges dense lines that are sideways. */
+const PASSES = [
+  { size: 800, maxRegionCount: 20, defaultAngle: 0 },
+  { size: 1088, maxRegionCount: 12, defaultAngle: Math.PI / 2 },
+  { size: 480, maxRegionCount: 6, defaultAngle: 0, blur: 1 },
+];
+
+/** Blur joins the dots of punched characters and the edges of embossed ones. */
+const CROP_VARIANTS = [
+  { heightScale: 0.8, padding: 0.6 },
+  { stretch: 1.4, padding: 0.3 },
+  { blur: 1.2, padding: 0.6 },
+  { blur: 1.8, heightScale: 0.85, stretch: 0.8, padding: 1.5 },
+];
+
+/** Approximates the number of glyphs that were recognised beyond doubt. */
+const getLegibility = (words) =>
+  words.flat().reduce((total, glyph) => total + getGlyphConfidence(glyph) ** 8, 0);
+
+/** The detector gives the axis of a line but not its direction, so a few are read both ways. */
+const findTextAngle = async (engine, image, regions) => {
+  const { angle } = regions[0];
+  let margin = 0;
+  for (const sample of regions.slice(0, ORIENTATION_SAMPLE_COUNT)) {
+    const region = alignRegion(sample, angle);
+    margin += getLegibility(await engine.recognizeWords(image, region));
+    margin -= getLegibility(await engine.recognizeWords(image, reverseRegion(region)));
+    if (Math.abs(margin) >= DECISIVE_LEGIBILITY_MARGIN) break;
+  }
+  return margin >= 0 ? angle : angle + Math.PI;
+};
+
+const getShapeError = (region) => Math.abs(Math.log(getAspectRatio(region) / TYPICAL_ASPECT_RATIO));
+
+const hasVin = (readings) =>
+  rankCandidates(readings, findVinMatches)[0]?.confidence >= SUFFICIENT_CONFIDENCE;
+
+/** Whether a reading is clearly a label's other wording, which later passes can skip. */
+const isLegiblePhrase = ({ regions, words }) =>
+  regions.length === 1 &&
+  words.length > 1 &&
+  words.every((word) => word.length < MIN_VIN_FRAGMENT_LENGTH) &&
+  getLegibility(words) >= words.flat().length * MIN_LEGIBLE_SHARE;
+
+const detectUnreadRegions = async (engine, photo, pass, previousReadings) => {
+  const phraseRegions = previousReadings.filter(isLegiblePhrase).flatMap(({ regions }) => regions);
+  return (await engine.detectRegions(photo, pass))
+    .filter((region) => getAspectRatio(region) >= MIN_ASPECT_RATIO)
+    .filter((region) => !phraseRegions.some((phraseRegion) => isSameLine(phraseRegion, region)))
+    .sort((first, second) => getShapeError(first) - getShapeError(second))
+    .slice(0, pass.maxRegionCount);
+};
+
+const readRegions = async (engine, photo, regions, { blur }) => {
+  const readings = [];
+  for await (const reading of readLines(engine, photo, regions, { blur })) {
+    readings.push(reading);
+    if (hasVin([reading])) break;
+  }
+  const bestReadings = selectBestReadings(readings, findVinMatches);
+  return [...readings, ...(await rereadLines(engine, photo, bestReadings, CROP_VARIANTS))];
+};
+
+/** Returns the readings of the text in `photo`, and the `angle` of that text if there is any. */
+const readPrintedText = async (engine, photo) => {
+  const readings = [];
+  let angle;
+  for (const pass of PASSES) {
+    const detectionPass = { ...pass, angle: angle ?? pass.defaultAngle };
+    const regions = await detectUnreadRegions(engine, photo, detectionPass, readings);
+    if (regions.length === 0) continue;
+    if (!readings.some(isLegiblePhrase)) angle = await findTextAngle(engine, photo, regions);
+    const alignedRegions = regions.map((region) => alignRegion(region, angle));
+    readings.push(...(await readRegions(engine, photo, alignedRegions, pass)));
+    if (hasVin(readings)) break;
+  }
+  return { readings, angle };
+};
+
+export const readVin = async (engine, photo) => {
+  const barcodeVins = await engine.readBarcodeVins(photo);
+  // A part number can have the shape of a VIN, so an unlikely one competes with the printed text.
+  const likelyVin = barcodeVins.find((vin) => getVinLikelihood(vin) >= SUFFICIENT_CONFIDENCE);
+  if (likelyVin) return { text: likelyVin, candidates: [likelyVin] };
+
+  const { readings, angle } = await readPrintedText(engine, photo);
+  if (angle && barcodeVins.length === 0) {
+    barcodeVins.push(...(await engine.readBarcodeVins(await deskewImage(photo, angle))));
+  }
+  const barcodeReadings = barcodeVins.map((vin) => ({
+    words: toWords(vin),
+    weight: BARCODE_WEIGHT,
+  }));
+  return selectCandidates(rankCandidates([...barcodeReadings, ...readings], findVinMatches));
+};
