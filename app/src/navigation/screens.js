@@ -6,6 +6,7 @@ import CheckInScreen from '../screens/checkIn/CheckInScreen.js';
 import NotFoundScreen from '../screens/common/NotFoundScreen.js';
 import SettingsScreen from '../screens/settings/SettingsScreen.js';
 import StockScreen from '../screens/stock/StockScreen.js';
+import UnsentChangesScreen from '../screens/unsent/UnsentChangesScreen.js';
 import VehicleScreen from '../screens/vehicle/VehicleScreen.js';
 
 /**
@@ -128,6 +129,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.unsent,
+    component: UnsentChangesScreen,
     placement: 'stack',
     path: 'unsent',
     title: 'Unsent changes',

@@ -33,12 +33,19 @@ const applyEntry = (vehicle, entry, context) => {
   }
 };
 
+/** The confirmed count may already include a photo whose acknowledgement is still to come. */
+const countPhotos = (confirmedCount, entries) => {
+  const photoEntries = entries.filter(isPhotoEntry);
+  const maxCount = Math.max(confirmedCount, ...photoEntries.map(({ photo }) => photo.ordinal));
+  const count = confirmedCount + photoEntries.length - listRemovedPhotoIds(entries).length;
+  return Math.max(0, Math.min(count, maxCount));
+};
+
 /** `applyCommand` needs a vehicle's whole photo list, which the feed does not carry. */
 const getPhotoFields = ({ photoCount, coverPhotoId }, entries) => {
-  const addedCount = entries.filter(isPhotoEntry).length;
   const candidates = mergeEntryPhotos(coverPhotoId ? [{ id: coverPhotoId }] : [], entries);
   return {
-    photoCount: Math.max(0, photoCount + addedCount - listRemovedPhotoIds(entries).length),
+    photoCount: countPhotos(photoCount, entries),
     coverPhotoId: chooseCoverPhoto(candidates)?.id ?? null,
   };
 };

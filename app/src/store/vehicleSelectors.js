@@ -1,5 +1,5 @@
 import { compareByArrival, isLive } from '@keyrail/domain/vehicle';
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectDetails } from './detailsSlice.js';
 import {
@@ -41,15 +41,31 @@ export const selectVehicle = (state, vehicleId) =>
   selectConfirmedVehiclesById(state)[vehicleId] ??
   null;
 
-/** Every live vehicle with its unsent commands applied, the latest arrival first. */
+const hasSameKeys = (first, second) => {
+  const keys = Object.keys(first);
+  return keys.length === Object.keys(second).length && keys.every((key) => key in second);
+};
+
+// An arrival time never changes, so the stock is sorted only when a vehicle is added or removed.
+const listIdsByArrival = lruMemoize(
+  (vehiclesById) =>
+    Object.values(vehiclesById)
+      .sort(compareByArrival)
+      .map(({ id }) => id),
+  hasSameKeys,
+);
+
+const selectIdsByArrival = createSelector([selectConfirmedVehiclesById], listIdsByArrival);
+
+/** Every live vehicle with its unsent commands applied: unsent check-ins, then the latest arrivals. */
 export const selectVehicles = createSelector(
-  [selectConfirmedVehiclesById, selectProjectedVehiclesById],
-  (confirmedById, projectedById) =>
-    Object.values(confirmedById)
-      .filter(({ id }) => !(id in projectedById))
-      .concat(Object.values(projectedById))
-      .filter((vehicle) => vehicle !== null && isLive(vehicle))
-      .sort(compareByArrival),
+  [selectIdsByArrival, selectConfirmedVehiclesById, selectProjectedVehiclesById],
+  (confirmedIds, confirmedById, projectedById) =>
+    Object.values(projectedById)
+      .filter((vehicle) => vehicle !== null && !(vehicle.id in confirmedById))
+      .sort(compareByArrival)
+      .concat(confirmedIds.map((id) => projectedById[id] ?? confirmedById[id]))
+      .filter(isLive),
 );
 
 /** The vehicles whose key, VRM and VIN are taken. A refused check-in has taken none. */

@@ -26,10 +26,12 @@ const describeResult = ({ vehicle: { vrm, lastSix }, events }) => ({
 });
 
 /** A clash that is already queued is the server's to refuse, and must not block further work. */
-const listOtherVehicles = (state, vehicle) =>
-  selectAcceptedVehicles(state).filter(
+const listOtherVehicles = (state, vehicle, { type, fields }) => {
+  if (type !== 'moveStage' && !UNIQUE_FIELDS.some((field) => fields[field])) return [];
+  return selectAcceptedVehicles(state).filter(
     (other) => !UNIQUE_FIELDS.some((field) => vehicle?.[field] && vehicle[field] === other[field]),
   );
+};
 
 /** Checks a user's changes against what the device knows, and queues them. */
 export const createCommands = ({ services: { createId }, store, clock, outbox }) => {
@@ -41,10 +43,7 @@ export const createCommands = ({ services: { createId }, store, clock, outbox })
     const state = store.getState();
     if (!selectIsActive(state)) throw createForbiddenError('Sign in to make changes.');
     let vehicle = selectVehicle(state, vehicleId);
-    const context = {
-      ...selectCommandContext(state),
-      otherVehicles: listOtherVehicles(state, vehicle),
-    };
+    const context = selectCommandContext(state);
     const entries = [];
 
     for (const { type, input, photo = null } of changes) {
@@ -53,7 +52,13 @@ export const createCommands = ({ services: { createId }, store, clock, outbox })
       const madeAt = new Date(position).toISOString();
       const command = { id: createId(), type, vehicleId, madeAt, fields };
       const photos = mergeEntryPhotos(selectVehiclePhotos(state, vehicleId), entries);
-      const result = applyCommand(vehicle, command, { ...context, photos, receivedAt: madeAt });
+      const otherVehicles = listOtherVehicles(state, vehicle, command);
+      const result = applyCommand(vehicle, command, {
+        ...context,
+        photos,
+        otherVehicles,
+        receivedAt: madeAt,
+      });
       vehicle = result.vehicle;
       entries.push({
         version: OUTBOX_VERSION,
@@ -89,11 +94,11 @@ export const createCommands = ({ services: { createId }, store, clock, outbox })
       return selectVehicle(store.getState(), vehicleId);
     });
 
-  const buildPhotoChanges = (photos, taskType) =>
-    photos.map(({ fileName, width, height, isIdentifier }) => ({
+  const buildPhotoChanges = (photos, existingCount, taskType) =>
+    photos.map(({ fileName, width, height, isIdentifier }, index) => ({
       type: 'addPhoto',
       input: { photoId: createId(), taskType, isIdentifier },
-      photo: { fileName, width, height },
+      photo: { fileName, width, height, ordinal: existingCount + index + 1 },
     }));
 
   const submitCommand = async (type, vehicleId, input) => {
@@ -106,11 +111,13 @@ export const createCommands = ({ services: { createId }, store, clock, outbox })
       const message = `A check-in takes up to ${LIMITS.photosPerCheckIn} photos.`;
       throw createInvalidError(message, { photos: message });
     }
-    return queueChanges(createId(), [{ type: 'checkIn', input }, ...buildPhotoChanges(photos)]);
+    return queueChanges(createId(), [{ type: 'checkIn', input }, ...buildPhotoChanges(photos, 0)]);
   };
 
-  const addPhotos = (vehicleId, photos, taskType) =>
-    queueChanges(vehicleId, buildPhotoChanges(photos, taskType));
+  const addPhotos = (vehicleId, photos, taskType) => {
+    const existingCount = selectVehicle(store.getState(), vehicleId)?.photoCount ?? 0;
+    return queueChanges(vehicleId, buildPhotoChanges(photos, existingCount, taskType));
+  };
 
   /** A photo that has not left the device is discarded without a request. */
   const removePhoto = async ({ id: photoId, vehicleId }) => {

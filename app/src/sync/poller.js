@@ -1,6 +1,7 @@
 import { KeyrailError } from '@keyrail/domain/errors';
 
 import { NetworkError } from '../services/apiClient.js';
+import { selectUnsentCount } from '../store/outboxSelectors.js';
 import { entriesStored } from '../store/outboxSlice.js';
 import {
   connectionLost,
@@ -24,6 +25,7 @@ export const createPoller = (context) => {
   const syncResolvers = [];
   let failureCount = 0;
   let isCaughtUp = false;
+  let isReplaying = false;
   let expectsFullPage = false;
 
   const isOffline = () => selectIsOffline(store.getState());
@@ -35,10 +37,10 @@ export const createPoller = (context) => {
   const pollProfile = async ({ controller }) => {
     isCaughtUp = false;
     await session.refreshProfile(controller.signal);
-    return selectIsActive(store.getState()) ? 0 : getIdleDelay(timing.profilePollInterval);
+    return selectIsActive(store.getState()) ? 0 : getIdleDelay(timing.unheldPollInterval);
   };
 
-  const pollFeed = async ({ wait, controller }) => {
+  const pollFeed = async ({ wait, isIdle, controller }) => {
     const isLarge = expectsFullPage || selectStock(store.getState()).cursor === null;
     const timeout = isLarge ? timing.fullPageTimeout : timing.pollTimeout;
     const startTime = performance.now();
@@ -46,6 +48,9 @@ export const createPoller = (context) => {
     isCaughtUp = !page.more;
     expectsFullPage = page.more;
     if (page.more || session.isProfileStale()) return 0;
+    isReplaying &&= hasChanges(page);
+    if (isReplaying) return timing.replayPollInterval;
+    if (isIdle && wait === 0) return getIdleDelay(timing.unheldPollInterval);
     // A server that is shutting down answers held polls at once, which must not become a busy loop.
     const minInterval = wait > 0 && !hasChanges(page) ? timing.minRetryDelay : 0;
     return getIdleDelay(Math.max(0, minInterval - (performance.now() - startTime)));
@@ -71,16 +76,17 @@ export const createPoller = (context) => {
     !selectIsActive(store.getState()) ||
     (session.isProfileStale() && (isCaughtUp || failureCount > 0));
 
-  const canHoldPoll = () =>
+  const isWaitingForChanges = () =>
     isCaughtUp &&
     !shouldPollProfile() &&
     syncResolvers.length === 0 &&
     services.visibility.isVisible() &&
     listSentEntries(store.getState()).length === 0;
 
-  const runPoll = async () => {
-    const wait = canHoldPoll() ? timing.pollHoldSeconds : 0;
-    const poll = { wait, controller: new AbortController() };
+  const runPoll = async (canHold) => {
+    const isIdle = isWaitingForChanges();
+    const wait = isIdle && canHold ? timing.pollHoldSeconds : 0;
+    const poll = { wait, isIdle, controller: new AbortController() };
     const slowTimer = setTimeout(markOffline, wait * 1000 + timing.slowResponseDelay);
     currentPoll = poll;
     try {
@@ -97,11 +103,17 @@ export const createPoller = (context) => {
     }
   };
 
+  // A browser opens six connections to a server, so only one of its tabs may hold a poll open.
+  const runNextPoll = () =>
+    isWaitingForChanges()
+      ? services.tabs.tryExclusive('keyrail.heldPoll', runPoll)
+      : runPoll(false);
+
   const wake = createLoop(context, async () => {
     const resolverCount = syncResolvers.length;
     let result = { delay: null, isSettled: true };
     try {
-      if (session.hasToken()) result = await runPoll();
+      if (session.hasToken()) result = await runNextPoll();
       return result.delay;
     } finally {
       if (result.isSettled) syncResolvers.splice(0, resolverCount).forEach((resolve) => resolve());
@@ -122,8 +134,16 @@ export const createPoller = (context) => {
     syncNow();
   };
 
+  /** While a queue is replayed, one poll for each command would compete with it for the signal. */
+  const confirmSentEntries = (entries) => {
+    if (!entries.some(({ isSent }) => isSent)) return;
+    const wasReplaying = isReplaying;
+    isReplaying = selectUnsentCount(store.getState()) > 0;
+    if (!wasReplaying || !isReplaying || currentPoll?.isIdle) syncNow();
+  };
+
   onAction(profileReceived.match, wake);
-  onAction(entriesStored.match, (entries) => entries.some(({ isSent }) => isSent) && syncNow());
+  onAction(entriesStored.match, confirmSentEntries);
 
   return { syncNow, handleVisibilityChange };
 };

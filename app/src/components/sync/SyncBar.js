@@ -1,54 +1,56 @@
 import { formatCount, formatNumber } from '@keyrail/domain/formatting';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { ROUTES } from '../../constants/routes.js';
 import { useSyncEngine } from '../../context/SyncProvider.js';
 import { useIsOffline, useProblemCount, useUnsentCount } from '../../hooks/useSyncStatus.js';
 import { showToast } from '../../utils/toast.js';
 import SyncBarButton from './SyncBarButton.js';
-import UnsentChangesSheet from './UnsentChangesSheet.js';
 
-/** The offline and "needs attention" bars, the list that they open, and the toast for a refusal. */
+/** The offline and "needs attention" bars, and the toast for a refusal. */
 const SyncBar = () => {
   const { onRefusal } = useSyncEngine();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const unsentCount = useUnsentCount();
   const problemCount = useProblemCount();
-  const [isListOpen, setIsListOpen] = useState(false);
+  const navigation = useNavigation();
+  const isListOpen = useRoute().name === ROUTES.unsent;
+  const openList = useMemo(
+    () => (isListOpen ? null : () => navigation.navigate(ROUTES.unsent)),
+    [isListOpen, navigation],
+  );
 
   useEffect(() => {
     if (!isFocused) return undefined;
-    const action = { label: 'Review', onPress: () => setIsListOpen(true) };
+    const action = openList && { label: 'Review', onPress: openList };
     return onRefusal(({ refusal }) => showToast(refusal.message, { type: 'error', action }));
-  }, [isFocused, onRefusal]);
+  }, [isFocused, onRefusal, openList]);
 
   // Screens lower in the stack stay mounted, and would repeat the announcement.
   if (!isFocused) return null;
   return (
-    <>
-      <View role="status" aria-live="polite">
-        {isOffline && (
-          <SyncBarButton
-            icon="cloud-off"
-            tone="charcoal"
-            label="Offline – changes will sync"
-            detail={unsentCount > 0 ? `${formatNumber(unsentCount)} waiting` : null}
-            onPress={() => setIsListOpen(true)}
-          />
-        )}
-        {problemCount > 0 && (
-          <SyncBarButton
-            icon="sync-problem"
-            tone="amber"
-            label={`${formatCount(problemCount, 'change needs', 'changes need')} attention`}
-            onPress={() => setIsListOpen(true)}
-          />
-        )}
-      </View>
-      {isListOpen && <UnsentChangesSheet onClose={() => setIsListOpen(false)} />}
-    </>
+    <View role="status" aria-live="polite">
+      {isOffline && (
+        <SyncBarButton
+          icon="cloud-off"
+          tone="charcoal"
+          label="Offline – changes will sync"
+          detail={unsentCount > 0 ? `${formatNumber(unsentCount)} waiting` : null}
+          onPress={openList}
+        />
+      )}
+      {problemCount > 0 && !isListOpen && (
+        <SyncBarButton
+          icon="sync-problem"
+          tone="amber"
+          label={`${formatCount(problemCount, 'change needs', 'changes need')} attention`}
+          onPress={openList}
+        />
+      )}
+    </View>
   );
 };
 

@@ -10,6 +10,7 @@ const SyncBarButton = ({ icon, tone, label, detail, onPress }) => {
   return (
     <Touchable
       accessibilityHint="Opens the list of unsent changes"
+      disabled={!onPress}
       highlightColor={fill}
       onPress={onPress}
       style={[styles.bar, { backgroundColor: fill }]}
@@ -23,7 +24,7 @@ const SyncBarButton = ({ icon, tone, label, detail, onPress }) => {
           {detail}
         </Text>
       ) : null}
-      <Icon name="chevron-right" size={20} color={text} />
+      {onPress && <Icon name="chevron-right" size={20} color={text} />}
     </Touchable>
   );
 };

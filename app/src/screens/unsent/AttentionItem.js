@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import Notice from '../feedback/Notice.js';
+import Notice from '../../components/feedback/Notice.js';
 import DiscardPrompt from './DiscardPrompt.js';
 import FieldFixForm from './FieldFixForm.js';
 import FixButtons from './FixButtons.js';
 import UnsentGroup from './UnsentGroup.js';
 
 /** A change that could not be sent, with the reason and the ways to finish or discard it. */
-const AttentionItem = ({ item, onLeave }) => {
+const AttentionItem = ({ item }) => {
   const [step, setStep] = useState('choose');
   const showChoices = () => setStep('choose');
 
@@ -19,7 +19,6 @@ const AttentionItem = ({ item, onLeave }) => {
           item={item}
           onEdit={() => setStep('edit')}
           onDiscard={() => setStep('discard')}
-          onLeave={onLeave}
         />
       )}
       {step === 'edit' && <FieldFixForm item={item} onCancel={showChoices} />}

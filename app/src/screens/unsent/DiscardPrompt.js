@@ -1,9 +1,9 @@
 import { useFixes } from '../../hooks/useUnsentChanges.js';
 import { isCheckInEntry } from '../../store/outboxEntry.js';
 import { showErrorToast } from '../../utils/toast.js';
-import Text from '../base/Text.js';
-import Button from '../buttons/Button.js';
-import Row from '../layout/Row.js';
+import Text from '../../components/base/Text.js';
+import Button from '../../components/buttons/Button.js';
+import Row from '../../components/layout/Row.js';
 
 const DiscardPrompt = ({ entry, onCancel }) => {
   const { discardEntry } = useFixes();

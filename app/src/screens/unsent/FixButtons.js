@@ -1,12 +1,12 @@
 import { getVehicleIdentifier } from '@keyrail/domain/identifiers';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAction } from '../../hooks/useAction.js';
 import { useOpenVehicle } from '../../hooks/useOpenVehicle.js';
 import { useFixes } from '../../hooks/useUnsentChanges.js';
 import { showErrorToast } from '../../utils/toast.js';
-import Button from '../buttons/Button.js';
-import Row from '../layout/Row.js';
+import Button from '../../components/buttons/Button.js';
+import Row from '../../components/layout/Row.js';
 
 const EDIT_LABELS = {
   keyNumber: 'Use another key',
@@ -17,22 +17,13 @@ const EDIT_LABELS = {
 const CLEAR_LABELS = { keyNumber: 'Save with no key', location: 'Save with no location' };
 
 /** The fixes that apply to `item`, the most likely one first. */
-const FixButtons = ({ item, onEdit, onDiscard, onLeave }) => {
+const FixButtons = ({ item, onEdit, onDiscard }) => {
   const { entry, blockingVehicle, refusedField, canMerge, canArchive } = item;
   const fixes = useFixes();
   const openVehicle = useOpenVehicle();
-  const [isFixing, setIsFixing] = useState(false);
-
-  const runFix = async (fix, changes) => {
-    setIsFixing(true);
-    await fix(entry, changes).catch(showErrorToast);
-    setIsFixing(false);
-  };
-
-  const openBlockingVehicle = () => {
-    onLeave();
-    openVehicle(blockingVehicle.id);
-  };
+  const { run: runFix, isBusy } = useAction((fix, changes) => fix(entry, changes), {
+    onError: showErrorToast,
+  });
 
   const choices = [
     canArchive && {
@@ -50,7 +41,7 @@ const FixButtons = ({ item, onEdit, onDiscard, onLeave }) => {
     },
     blockingVehicle && {
       label: `Open ${getVehicleIdentifier(blockingVehicle)}`,
-      onPress: openBlockingVehicle,
+      onPress: () => openVehicle(blockingVehicle.id),
     },
     { label: 'Try again', onPress: () => runFix(fixes.retryEntry) },
     { label: 'Discard', variant: 'danger', onPress: onDiscard },
@@ -63,7 +54,7 @@ const FixButtons = ({ item, onEdit, onDiscard, onLeave }) => {
           key={choice.label}
           size="small"
           variant={index === 0 ? 'primary' : 'outline'}
-          disabled={isFixing}
+          disabled={isBusy}
           style={styles.button}
           {...choice}
         />

@@ -2,11 +2,12 @@ import { findNextFreeKeyNumber } from '@keyrail/domain/duplicates';
 import { FIELD_LABELS } from '@keyrail/domain/labels';
 import { useState } from 'react';
 
+import { useAction } from '../../hooks/useAction.js';
 import { useFixes } from '../../hooks/useUnsentChanges.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
-import Button from '../buttons/Button.js';
-import TextField from '../inputs/TextField.js';
-import Row from '../layout/Row.js';
+import Button from '../../components/buttons/Button.js';
+import TextField from '../../components/inputs/TextField.js';
+import Row from '../../components/layout/Row.js';
 
 /** Sends a refused change again with another key number, registration or VIN. */
 const FieldFixForm = ({ item: { entry, refusedField }, onCancel }) => {
@@ -17,9 +18,7 @@ const FieldFixForm = ({ item: { entry, refusedField }, onCancel }) => {
   const [value, setValue] = useState(() =>
     field === 'keyNumber' ? findNextFreeKeyNumber(vehicles) : entry.command.fields[field],
   );
-  const [error, setError] = useState(null);
-
-  const saveValue = () => changeFields(entry, { [field]: value }).catch(setError);
+  const { run: saveValue, error } = useAction(() => changeFields(entry, { [field]: value }));
 
   return (
     <>

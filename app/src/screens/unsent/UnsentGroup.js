@@ -3,13 +3,14 @@ import { describeEvent } from '@keyrail/domain/history';
 import { formatRelativeTime } from '@keyrail/domain/time';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, RADII, SPACING } from '../../constants/theme.js';
+import { COLORS, SPACING } from '../../constants/theme.js';
 import { useSyncEngine } from '../../context/SyncProvider.js';
 import { useMemberNames } from '../../hooks/useTeam.js';
 import { isPhotoEntry } from '../../store/outboxEntry.js';
-import Text from '../base/Text.js';
-import Row from '../layout/Row.js';
-import NumberPlate from '../vehicle/NumberPlate.js';
+import Text from '../../components/base/Text.js';
+import Card from '../../components/display/Card.js';
+import Row from '../../components/layout/Row.js';
+import NumberPlate from '../../components/vehicle/NumberPlate.js';
 
 const describeEntry = ({ events }, getMemberName) => {
   const descriptions = events
@@ -27,7 +28,7 @@ const UnsentGroup = ({ entries, children }) => {
   const photoCount = entries.length - commandEntries.length;
 
   return (
-    <View style={styles.group}>
+    <Card>
       <Row wrap style={styles.header}>
         <NumberPlate vehicle={identifiers} />
         <Text variant="caption">{formatRelativeTime(command.madeAt, getServerTime())}</Text>
@@ -41,18 +42,11 @@ const UnsentGroup = ({ entries, children }) => {
         {photoCount > 0 && <Text variant="detail">{formatCount(photoCount, 'photo')}</Text>}
       </View>
       {children}
-    </View>
+    </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  group: {
-    gap: SPACING.sm,
-    padding: SPACING.gutter,
-    borderWidth: 1,
-    borderColor: COLORS.border,
-    borderRadius: RADII.lg,
-  },
   header: { justifyContent: 'space-between' },
   lines: { gap: SPACING.xs },
 });
