@@ -12,12 +12,10 @@ import {
   selectVehicles,
 } from '../../app/src/store/vehicleSelectors.js';
 import { CACHE_PREFIX, UNSENT_PREFIX } from '../../app/src/sync/storageKeys.js';
-import { executeCommands } from '../../server/src/writes/executeCommands.js';
-import { writeAsMember } from '../../server/src/writes/transaction.js';
 import {
   addPhoto,
   checkIn,
-  createVrm,
+  createVehicleBatch,
   finishTasks,
   readVehicle,
   updateVehicle,
@@ -35,20 +33,15 @@ const countStoredBytes = (device, prefix = '') =>
     .listStoredKeys(prefix)
     .reduce((sum, key) => sum + Buffer.byteLength(device.platform.items.get(key)), 0);
 
-const checkInWithLongNotes = ({ admin, workspace }, vehicleCount) => {
-  const commands = Array.from({ length: vehicleCount }, (_, index) => ({
-    type: 'checkIn',
-    vehicleId: randomUUID(),
-    fields: {
-      vrm: createVrm(),
-      mileage: 1,
+const checkInWithLongNotes = (team, vehicleCount) =>
+  createVehicleBatch(
+    server,
+    team,
+    Array.from({ length: vehicleCount }, (_, index) => ({
       keyNumber: `K${index}`,
       conditionNotes: createLongNotes(),
-    },
-  }));
-  const caller = { userId: admin.id, workspaceId: workspace.id, role: 'admin' };
-  return writeAsMember(server.context, caller, (write) => executeCommands(write, commands));
-};
+    })),
+  );
 
 const relaunchOffline = async (device) => {
   await device.goOffline();

@@ -3,12 +3,15 @@ import { test } from 'node:test';
 
 import { selectUserId } from '../../app/src/store/sessionSlice.js';
 import { selectVehicle, selectVehicles } from '../../app/src/store/vehicleSelectors.js';
-import { readHistory } from '../support/stock.js';
+import { checkIn, readHistory } from '../support/stock.js';
 import { addMember } from '../support/team.js';
 import { setUpDeviceTests } from './support/device.js';
 import { isWrite } from './support/network.js';
 
 const { server, startAdminDevice, openTab } = await setUpDeviceTests();
+
+const openEightTabs = (device) =>
+  Promise.all([device, ...Array.from({ length: 7 }, () => openTab(device))]);
 
 test('work that a closed tab queued offline is sent by the tab that remains', async () => {
   const { device } = await startAdminDevice();
@@ -30,7 +33,7 @@ test('work that a closed tab queued offline is sent by the tab that remains', as
 
 test('eight tabs send each command and photo once', async () => {
   const { device } = await startAdminDevice();
-  const tabs = [device, ...(await Promise.all(Array.from({ length: 7 }, () => openTab(device))))];
+  const tabs = await openEightTabs(device);
 
   await Promise.all(tabs.map((tab) => tab.checkIn({}, 1)));
   await Promise.all(
@@ -39,6 +42,26 @@ test('eight tabs send each command and photo once', async () => {
   await Promise.all(tabs.map((tab) => tab.waitUntilSynced()));
 
   assert.equal(device.network.requests.filter(isWrite).length, 16);
+});
+
+test('of eight visible tabs only one holds a poll open, and all see a change', async () => {
+  const { admin, device } = await startAdminDevice();
+  let heldCount = 0;
+  let maxHeldCount = 0;
+  device.network.intercept = (config, send) => {
+    if (!config.params?.wait) return send();
+    heldCount += 1;
+    maxHeldCount = Math.max(maxHeldCount, heldCount);
+    return send().finally(() => (heldCount -= 1));
+  };
+  const tabs = await openEightTabs(device);
+
+  for (let round = 0; round < 2; round += 1) {
+    const { id } = await checkIn(admin);
+    await Promise.all(tabs.map((tab) => tab.waitUntil((state) => selectVehicle(state, id))));
+  }
+
+  assert.equal(maxHeldCount, 1);
 });
 
 test('tabs without Web Locks double nothing', async () => {

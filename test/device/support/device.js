@@ -15,7 +15,8 @@ const WAIT_TIMEOUT_MS = 60_000;
 
 const TEST_TIMING = {
   ...SYNC_TIMING,
-  profilePollInterval: 25,
+  unheldPollInterval: 100,
+  replayPollInterval: 50,
   slowResponseDelay: WAIT_TIMEOUT_MS,
   minRetryDelay: 10,
   maxRetryDelay: 100,

@@ -37,6 +37,7 @@ const bindToProcess = (service, appProcess) =>
 export const createPlatform = () => {
   const processes = new Set();
   const lockQueues = {};
+  const heldLockNames = new Set();
   const platform = { items: new Map(), files: new Map(), limits: {}, writeCount: 0 };
 
   /** The services of one run of the app, or of one browser tab. */
@@ -77,6 +78,11 @@ export const createPlatform = () => {
       tabs: {
         runExclusive: (name, task) =>
           (lockQueues[name] ??= createSerialQueue())(() => runUntilKilled(task)),
+        tryExclusive: (name, task) => {
+          if (heldLockNames.has(name)) return task(false);
+          heldLockNames.add(name);
+          return runUntilKilled(() => task(true)).finally(() => heldLockNames.delete(name));
+        },
         onStorageChange: (listener) => {
           appProcess.storageListeners.add(listener);
           return () => appProcess.storageListeners.delete(listener);
