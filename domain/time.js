@@ -13,6 +13,11 @@ const createUkFormat = (options) =>
   new Intl.DateTimeFormat('en-GB', { timeZone: UK_TIME_ZONE, ...options });
 
 const UK_DATE_FORMAT = createUkFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+const UK_NUMERIC_DATE_FORMAT = createUkFormat({
+  day: '2-digit',
+  month: '2-digit',
+  year: 'numeric',
+});
 const UK_TIME_FORMAT = createUkFormat({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
 const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
@@ -27,6 +32,22 @@ export const formatDuration = (durationMs) => {
 };
 
 export const formatAge = (time, now) => formatDuration(getElapsedMs(time, now));
+
+/** The UK calendar date of `time`, as days since 1970. */
+const getUkDayNumber = (time) => {
+  const [day, month, year] = UK_NUMERIC_DATE_FORMAT.format(new Date(time)).split('/').map(Number);
+  return Date.UTC(year, month - 1, day) / DAY_MS;
+};
+
+/** The number of UK midnights between `start` and `end`. */
+export const countUkDays = (start, end) => getUkDayNumber(end) - getUkDayNumber(start);
+
+/** Hours during a vehicle's first day in stock, then UK calendar days, up to its archiving. */
+export const formatStockAge = ({ createdAt, archivedAt }, now) => {
+  const end = archivedAt ?? now;
+  if (getElapsedMs(createdAt, end) < DAY_MS) return formatAge(createdAt, end);
+  return formatCount(Math.max(1, countUkDays(createdAt, end)), 'day');
+};
 
 /** "8 Jan 2027" in UK time, whatever the time zone of the process. */
 export const formatUkDate = (time) => UK_DATE_FORMAT.format(new Date(time));

@@ -15,6 +15,7 @@ export const ROUTES = {
   vehicle: 'Vehicle',
   editVehicle: 'EditVehicle',
   checkIn: 'CheckIn',
+  overviewVehicles: 'OverviewVehicles',
   import: 'Import',
   inbox: 'Inbox',
   unsent: 'Unsent',

@@ -10,7 +10,7 @@ import Badge from '../components/display/Badge.js';
 import Row from '../components/layout/Row.js';
 import { ROUTES } from '../constants/routes.js';
 import { COLORS, SPACING } from '../constants/theme.js';
-import { useApprovalCount } from '../hooks/useApprovalCount.js';
+import { useDecidableApprovals } from '../hooks/useDecidableApprovals.js';
 import { useCurrentMember, useWorkspace } from '../hooks/useTeam.js';
 import MenuItem from './MenuItem.js';
 import { listScreens } from './screens.js';
@@ -23,7 +23,7 @@ const listMenuScreens = (role) =>
 const Menu = ({ activeRouteName, onSelect }) => {
   const workspace = useWorkspace();
   const member = useCurrentMember();
-  const approvalCount = useApprovalCount();
+  const approvalCount = useDecidableApprovals().length;
 
   return (
     <SafeAreaView role="navigation" edges={['top', 'bottom', 'left']} style={styles.menu}>

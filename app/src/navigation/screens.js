@@ -57,6 +57,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.overview,
+    component: lazy(() => import('../screens/overview/OverviewScreen.js')),
     placement: 'drawer',
     path: 'overview',
     title: 'Overview',
@@ -111,6 +112,15 @@ const SCREENS = [
     path: 'check-in',
     title: 'Check in',
     permission: 'checkIn',
+  },
+  {
+    name: ROUTES.overviewVehicles,
+    component: lazy(() => import('../screens/overview/OverviewVehiclesScreen.js')),
+    placement: 'stack',
+    section: ROUTES.overview,
+    path: 'overview/:group',
+    title: 'Overview',
+    permission: 'viewOverview',
   },
   {
     name: ROUTES.import,

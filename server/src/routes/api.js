@@ -9,6 +9,7 @@ import lookupRoutes from './lookupRoutes.js';
 import notificationRoutes from './notificationRoutes.js';
 import ocrRoutes from './ocrRoutes.js';
 import photoRoutes from './photoRoutes.js';
+import reportRoutes from './reportRoutes.js';
 import spreadsheetRoutes from './spreadsheetRoutes.js';
 import teamRoutes from './teamRoutes.js';
 import vehicleRoutes from './vehicleRoutes.js';
@@ -30,5 +31,6 @@ router.use(notificationRoutes);
 router.use(lookupRoutes);
 router.use(ocrRoutes);
 router.use(spreadsheetRoutes);
+router.use(reportRoutes);
 
 export default router;

@@ -1,5 +1,5 @@
 import { formatMakeAndModel, joinCaption } from '@keyrail/domain/formatting';
-import { formatAge, formatRelativeDay } from '@keyrail/domain/time';
+import { formatRelativeDay, formatStockAge } from '@keyrail/domain/time';
 import { isLive } from '@keyrail/domain/vehicle';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { COLORS, SPACING } from '../../constants/theme.js';
 import { useMemberNames } from '../../hooks/useTeam.js';
 import { formatVehicleCaption } from '../../utils/vehicleCaption.js';
 import Text from '../base/Text.js';
+import Badge from '../display/Badge.js';
 import Card from '../display/Card.js';
 import Row from '../layout/Row.js';
 import SyncBadge from '../sync/SyncBadge.js';
@@ -20,11 +21,11 @@ import VehicleThumbnail from './VehicleThumbnail.js';
 const BORDER_WIDTH = 2;
 
 /** A vehicle in a list. Pressing it calls `onOpen(vehicle.id)`. */
-const VehicleRow = ({ vehicle, now, highlighted, onOpen }) => {
+const VehicleRow = ({ vehicle, now, note, highlighted, onOpen }) => {
   const getMemberName = useMemberNames();
   const { keyNumber, keyHolderId, location } = vehicle;
   const ageText = isLive(vehicle)
-    ? formatAge(vehicle.createdAt, now)
+    ? formatStockAge(vehicle, now)
     : `left ${formatRelativeDay(vehicle.archivedAt, now)}`;
 
   return (
@@ -68,9 +69,10 @@ const VehicleRow = ({ vehicle, now, highlighted, onOpen }) => {
           <StageBadge stage={vehicle.stage} />
           <PrepProgress prepDone={vehicle.prepDone} />
         </Row>
-        {vehicle.syncState && (
+        {(vehicle.syncState || note) && (
           <Row gap={SPACING.xs} wrap>
             <SyncBadge vehicle={vehicle} />
+            {note && <Badge label={note} />}
           </Row>
         )}
       </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import ExportSheet from '../../components/export/ExportSheet.js';
 import SearchField from '../../components/inputs/SearchField.js';
+import VehicleList from '../../components/vehicle/VehicleList.js';
 import PlateScanButton from '../../components/vehicleForm/PlateScanButton.js';
 import { ROUTES } from '../../constants/routes.js';
 import { COLORS, SPACING } from '../../constants/theme.js';
@@ -14,7 +15,6 @@ import CheckInButton from './CheckInButton.js';
 import FilterChips from './FilterChips.js';
 import ServerResults from './ServerResults.js';
 import StockEmptyState from './StockEmptyState.js';
-import StockList from './StockList.js';
 import { useBoardKeyboard } from './useBoardKeyboard.js';
 
 /** The search field, filters and list. It owns the query, so that typing renders nothing else. */
@@ -86,7 +86,7 @@ const StockPane = ({
           onExport={onExportOpen}
         />
       </View>
-      <StockList
+      <VehicleList
         vehicles={results}
         searchKey={searchKey}
         cursorIndex={cursorIndex}
@@ -104,13 +104,7 @@ const StockPane = ({
         footer={<ServerResults query={query.trim()} filter={filter} onOpen={openVehicle} />}
       />
       {!isDesk && <CheckInButton />}
-      {isExportOpen && (
-        <ExportSheet
-          filter={filter === ARCHIVED_FILTER ? 'all' : filter}
-          query={query}
-          onClose={onExportClose}
-        />
-      )}
+      {isExportOpen && <ExportSheet filter={filter} query={query} onClose={onExportClose} />}
     </>
   );
 };

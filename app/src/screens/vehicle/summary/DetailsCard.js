@@ -1,6 +1,6 @@
 import { formatMileage, joinCaption } from '@keyrail/domain/formatting';
 import { FIELD_LABELS } from '@keyrail/domain/labels';
-import { formatAge, formatRelativeTime } from '@keyrail/domain/time';
+import { formatStockAge, formatRelativeTime } from '@keyrail/domain/time';
 import { StyleSheet, View } from 'react-native';
 
 import Text from '../../../components/base/Text.js';
@@ -23,7 +23,7 @@ const listFacts = (vehicle, getMemberName, now) => {
     },
     {
       label: archivedAt ? 'Was in stock for' : 'In stock for',
-      value: formatAge(createdAt, archivedAt ?? now),
+      value: formatStockAge({ createdAt, archivedAt }, now),
     },
     {
       label: importedStage ? 'Arrived' : 'Checked in',

@@ -1,5 +1,5 @@
 import { formatCount, formatMakeAndModel, joinCaption } from '@keyrail/domain/formatting';
-import { formatAge } from '@keyrail/domain/time';
+import { formatStockAge } from '@keyrail/domain/time';
 import { isLive } from '@keyrail/domain/vehicle';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +18,7 @@ import KeyNumberControl from './KeyNumberControl.js';
 /** The plate, the key and the photos. `photoLoad` is `{ isLoading, error }` of the photo list. */
 const SummaryCard = ({ vehicle, photos, photoLoad, children }) => {
   const now = useNow();
-  const age = isLive(vehicle) && formatAge(vehicle.createdAt, now);
+  const age = isLive(vehicle) && formatStockAge(vehicle, now);
   const missingPhotoCount = Math.max(0, vehicle.photoCount - photos.length);
 
   return (

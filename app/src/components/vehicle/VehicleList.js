@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FLOATING_BUTTON_HEIGHT } from '../../components/buttons/FloatingButton.js';
-import VehicleRow from '../../components/vehicle/VehicleRow.js';
+import { FLOATING_BUTTON_HEIGHT } from '../buttons/FloatingButton.js';
+import VehicleRow from './VehicleRow.js';
 import { SPACING } from '../../constants/theme.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -15,10 +15,11 @@ const SCROLL_ANCHORING = { disabled: true };
 const getVehicleId = ({ id }) => id;
 
 /** Scrolls to the top when `searchKey` changes, and to the row at `cursorIndex`. */
-const StockList = ({
+const VehicleList = ({
   vehicles,
   searchKey,
-  cursorIndex,
+  cursorIndex = -1,
+  getNote,
   selectedVehicleId,
   onOpen,
   emptyState,
@@ -43,11 +44,12 @@ const StockList = ({
       <VehicleRow
         vehicle={item}
         now={now}
+        note={getNote?.(item)}
         highlighted={item.id === highlightedId}
         onOpen={onOpen}
       />
     ),
-    [now, highlightedId, onOpen],
+    [now, getNote, highlightedId, onOpen],
   );
 
   return (
@@ -71,4 +73,4 @@ const StockList = ({
   );
 };
 
-export default StockList;
+export default VehicleList;
