@@ -1,13 +1,12 @@
 import { formatCount } from '@keyrail/domain/formatting';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { SIZES, SPACING } from '../../constants/theme.js';
+import { SIZES } from '../../constants/theme.js';
 import Button from '../buttons/Button.js';
 import Notice from '../feedback/Notice.js';
+import PinnedFooter from '../layout/PinnedFooter.js';
 
 const PreviewFooter = ({ stockImport, counts, offlineReason }) => (
-  <SafeAreaView edges={['bottom']} style={styles.footer}>
+  <PinnedFooter maxWidth={SIZES.dialog}>
     {stockImport.error && <Notice type="error" message={stockImport.error.message} />}
     <Button
       label={
@@ -18,17 +17,7 @@ const PreviewFooter = ({ stockImport, counts, offlineReason }) => (
       disabledReason={offlineReason}
       onPress={stockImport.confirmImport}
     />
-  </SafeAreaView>
+  </PinnedFooter>
 );
-
-const styles = StyleSheet.create({
-  footer: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.dialog,
-    gap: SPACING.sm,
-    padding: SPACING.gutter,
-  },
-});
 
 export default PreviewFooter;
