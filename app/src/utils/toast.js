@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const SHORT_DURATION_MS = 4000;
@@ -11,6 +12,8 @@ export const showToast = (message, { type = 'success', action } = {}) => {
     type,
     text1: message,
     props: { action },
+    // On Android the library leaves a bottom toast behind the keyboard.
+    position: Keyboard.isVisible() ? 'top' : undefined,
     visibilityTime: action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
     onHide: () => {
       if (visibleToast === toast) visibleToast = null;
