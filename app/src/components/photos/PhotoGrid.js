@@ -1,18 +1,17 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme.js';
 import AddPhotoTile, { listAddPhotoTiles } from './AddPhotoTile.js';
 import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
 import PhotoTile from './PhotoTile.js';
-import PhotoViewer from './PhotoViewer.js';
+import { usePhotoViewer } from './usePhotoViewer.js';
 
 /**
  * Wrapping rows of a few photos, each of which opens the viewer. `photoInput`, a result of
  * usePhotoInput, adds the camera and library tiles. Other props go to PhotoViewer.
  */
 const PhotoGrid = ({ photos, photoInput, columnCount = 4, ...viewerProps }) => {
-  const [viewerIndex, setViewerIndex] = useState(null);
+  const { openViewer, viewer } = usePhotoViewer({ photos, ...viewerProps });
   const cellStyle = [styles.cell, { width: `${100 / columnCount}%` }];
 
   return (
@@ -22,7 +21,7 @@ const PhotoGrid = ({ photos, photoInput, columnCount = 4, ...viewerProps }) => {
           <PhotoTile
             photo={photo}
             label={formatPhotoPosition(index, photos.length)}
-            onPress={() => setViewerIndex(index)}
+            onPress={() => openViewer(index)}
             style={styles.tile}
           />
         </View>
@@ -33,14 +32,7 @@ const PhotoGrid = ({ photos, photoInput, columnCount = 4, ...viewerProps }) => {
         </View>
       ))}
       {photoInput?.dialog}
-      {viewerIndex !== null && (
-        <PhotoViewer
-          photos={photos}
-          initialIndex={viewerIndex}
-          onClose={() => setViewerIndex(null)}
-          {...viewerProps}
-        />
-      )}
+      {viewer}
     </View>
   );
 };

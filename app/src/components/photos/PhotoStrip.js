@@ -1,5 +1,5 @@
 import { formatCount } from '@keyrail/domain/formatting';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme.js';
@@ -8,7 +8,7 @@ import Row from '../layout/Row.js';
 import AddPhotoTile, { listAddPhotoTiles } from './AddPhotoTile.js';
 import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
 import PhotoTile from './PhotoTile.js';
-import PhotoViewer from './PhotoViewer.js';
+import { usePhotoViewer } from './usePhotoViewer.js';
 
 // Tall enough for the camera and library tiles to stack beside a full row.
 const TILE_HEIGHT = 2 * SIZES.touchTarget + SPACING.sm;
@@ -53,7 +53,7 @@ const PhotoStrip = ({
   ...viewerProps
 }) => {
   const listRef = useRef(null);
-  const [viewerIndex, setViewerIndex] = useState(null);
+  const { openViewer, viewer } = usePhotoViewer({ photos, ...viewerProps });
   const addTiles = listAddPhotoTiles(photoInput);
   const hasTiles = photos.length + placeholderCount > 0;
   const priorityIndex = findPriorityIndex(photos);
@@ -81,7 +81,7 @@ const PhotoStrip = ({
           <PhotoTile
             photo={photo}
             label={formatPhotoPosition(index, photos.length)}
-            onPress={() => setViewerIndex(index)}
+            onPress={() => openViewer(index)}
             style={styles.tile}
           />
         )}
@@ -97,14 +97,7 @@ const PhotoStrip = ({
         </View>
       )}
       {photoInput?.dialog}
-      {viewerIndex !== null && (
-        <PhotoViewer
-          photos={photos}
-          initialIndex={viewerIndex}
-          onClose={() => setViewerIndex(null)}
-          {...viewerProps}
-        />
-      )}
+      {viewer}
     </View>
   );
 };

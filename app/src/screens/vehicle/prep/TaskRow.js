@@ -52,7 +52,11 @@ const TaskRow = ({ vehicle, task, photos, layout }) => {
                 color={COLORS.outline}
               />
             </Row>
-            {caption ? <Text variant="detail">{caption}</Text> : null}
+            {caption ? (
+              <Text variant="detail" numberOfLines={1}>
+                {caption}
+              </Text>
+            ) : null}
           </View>
         </Touchable>
         <TaskStatusControl vehicle={vehicle} task={task} layout={layout} />

@@ -1,0 +1,17 @@
+import { useState } from 'react';
+
+import PhotoViewer from './PhotoViewer.js';
+
+/** `openViewer(index)` shows PhotoViewer with `viewerProps`. The caller renders `viewer`. */
+export const usePhotoViewer = (viewerProps) => {
+  const [initialIndex, setInitialIndex] = useState(null);
+  const viewer = initialIndex !== null && (
+    <PhotoViewer
+      initialIndex={initialIndex}
+      onClose={() => setInitialIndex(null)}
+      {...viewerProps}
+    />
+  );
+
+  return { openViewer: setInitialIndex, viewer };
+};
