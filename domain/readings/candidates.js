@@ -1,6 +1,16 @@
+import { listLineVariants } from './glyphs.js';
+
 const MAX_CANDIDATES = 3;
 const MIN_CONFIDENCE = 0.002;
 const MIN_SHARE_OF_BEST_SCORE = 0.002;
+
+const listMatches = (words, findMatches) =>
+  listLineVariants(words).flatMap((variant) =>
+    findMatches(variant.words).map(({ text, confidence }) => ({
+      text,
+      confidence: confidence * variant.likelihood,
+    })),
+  );
 
 /**
  * Ranks the `{ text, confidence }` matches that `findMatches(words)` finds in `readings`, best
@@ -10,7 +20,7 @@ const MIN_SHARE_OF_BEST_SCORE = 0.002;
 export const rankCandidates = (readings, findMatches) => {
   const candidates = new Map();
   for (const { words, weight = 1 } of readings) {
-    for (const { text, confidence } of findMatches(words)) {
+    for (const { text, confidence } of listMatches(words, findMatches)) {
       const previous = candidates.get(text) ?? { score: 0, confidence: 0 };
       candidates.set(text, {
         text,

@@ -1,12 +1,15 @@
 /**
  * A glyph maps each character that one printed symbol may be to its probability, such as
- * `{ B: 0.8, 8: 0.2 }`. A word is an array of glyphs, and a line of text is an array of words.
+ * `{ B: 0.7, 8: 0.2 }`. The remainder is the probability that no symbol is there.
+ * A word is an array of glyphs, and a line of text is an array of words.
  */
 
 export const DIGITS = '0123456789';
 export const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 const BEAM_WIDTH = 12;
+const MIN_DOUBT = 0.08;
+const MAX_DOUBTFUL_GLYPH_COUNT = 3;
 
 /** Number plates print O and 0, and I and 1, alike. A VIN has only the digits. */
 const IDENTICAL_PAIRS = ['O0', 'I1'];
@@ -61,6 +64,35 @@ export const matchAlphabets = (glyphs, alphabets) => {
       .slice(0, BEAM_WIDTH);
   }
   return matches;
+};
+
+const getAbsenceProbability = (glyph) =>
+  Object.values(glyph).reduce((remainder, probability) => remainder - probability, 1);
+
+const isFaint = (glyph) => getAbsenceProbability(glyph) > 0.5;
+
+const getDoubt = (glyph) => 0.5 - Math.abs(getAbsenceProbability(glyph) - 0.5);
+
+/**
+ * The likely `{ words, likelihood }` of a line whose glyphs may not all be real. The first has no
+ * faint glyph, and each of the others restores or removes one doubtful glyph.
+ */
+export const listLineVariants = (words) => {
+  const doubtfulGlyphs = words
+    .flat()
+    .filter((glyph) => getDoubt(glyph) >= MIN_DOUBT)
+    .sort((first, second) => getDoubt(second) - getDoubt(first))
+    .slice(0, MAX_DOUBTFUL_GLYPH_COUNT);
+
+  return [null, ...doubtfulGlyphs].map((toggledGlyph) => {
+    const isKept = (glyph) => (glyph === toggledGlyph ? isFaint(glyph) : !isFaint(glyph));
+    return {
+      words: words.map((word) => word.filter(isKept)).filter((word) => word.length > 0),
+      likelihood: doubtfulGlyphs
+        .filter((glyph) => !isKept(glyph))
+        .reduce((product, glyph) => product * getAbsenceProbability(glyph), 1),
+    };
+  });
 };
 
 /**

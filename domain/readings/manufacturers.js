@@ -21,7 +21,7 @@ const COMMON_IDENTIFIERS = `
 
 /** North America has too many identifiers to list, and its check digit is a stronger test. */
 const NORTH_AMERICAN_PATTERN = /^([1-5]|7[A-Z])/;
-const UNLISTED_LIKELIHOOD = 0.05;
+const UNLISTED_LIKELIHOOD = 0.1;
 
 export const getManufacturerLikelihood = (vin) =>
   COMMON_IDENTIFIERS.includes(vin.slice(0, 3)) || NORTH_AMERICAN_PATTERN.test(vin)

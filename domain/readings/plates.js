@@ -47,10 +47,14 @@ const LAYOUTS = [
   masks.map((mask) => ({ prior, alphabets: [...mask].map((symbol) => ALPHABETS[symbol]) })),
 );
 
+const LAYOUT_LENGTHS = [...new Set(LAYOUTS.map(({ alphabets }) => alphabets.length))];
+
+const COMMON_LAYOUT_PRIOR = 0.5;
 const UNKNOWN_LAYOUT_PRIOR = 0.015;
 const MISSING_SPACE_LIKELIHOOD = 0.8;
 const MISPLACED_SPACE_LIKELIHOOD = 0.08;
 const EXTRA_GLYPH_LIKELIHOOD = 0.15;
+const MIN_CONTEXT_LIKELIHOOD = 0.001;
 const NATIONAL_IDENTIFIER_PATTERN = /^(GB|UK|NI|ENG|SCO|CYM)$/;
 
 const getSpacingLikelihood = (vrm, spaceIndexes) => {
@@ -65,17 +69,24 @@ const getContextLikelihood = ({ before, after, trimmed }) => {
   return getNoiseLikelihood(trimmed) * EXTRA_GLYPH_LIKELIHOOD ** extraGlyphCount;
 };
 
-const matchLayout = (words, { prior, alphabets }) =>
-  listSpans(words, alphabets.length).flatMap((span) =>
+/** A word with no digit, such as MINI or AUDI, can only be a whole mark in a common layout. */
+const listLayouts = ({ glyphs, spaceIndexes, trimmed }) => {
+  const layouts = LAYOUTS.filter(({ alphabets }) => alphabets.length === glyphs.length);
+  if (spaceIndexes.length > 0 || /\d/.test(getLiteralText(glyphs))) return layouts;
+  return trimmed.length > 0 ? [] : layouts.filter(({ prior }) => prior >= COMMON_LAYOUT_PRIOR);
+};
+
+const matchSpan = (span) => {
+  const contextLikelihood = getContextLikelihood(span);
+  if (contextLikelihood < MIN_CONTEXT_LIKELIHOOD) return [];
+  return listLayouts(span).flatMap(({ prior, alphabets }) =>
     matchAlphabets(span.glyphs, alphabets).map(({ text, likelihood }) => ({
       text,
       confidence:
-        prior *
-        likelihood *
-        getContextLikelihood(span) *
-        getSpacingLikelihood(text, span.spaceIndexes),
+        prior * likelihood * contextLikelihood * getSpacingLikelihood(text, span.spaceIndexes),
     })),
   );
+};
 
 /** Stock also holds imported, military and island marks, which are offered as they were read. */
 const matchUnknownLayout = (words) => {
@@ -88,6 +99,6 @@ const matchUnknownLayout = (words) => {
 
 /** The registration marks that a line of `words` may show, as `{ text, confidence }`. */
 export const findVrmMatches = (words) => [
-  ...LAYOUTS.flatMap((layout) => matchLayout(words, layout)),
+  ...LAYOUT_LENGTHS.flatMap((length) => listSpans(words, length)).flatMap(matchSpan),
   ...matchUnknownLayout(words),
 ];

@@ -9,7 +9,7 @@ import {
 } from './glyphs.js';
 import { getManufacturerLikelihood } from './manufacturers.js';
 
-const VIN_LENGTH = 17;
+export const VIN_LENGTH = 17;
 const VIN_CHARACTERS = DIGITS + LETTERS.replace(/[IOQ]/g, '');
 
 /** ISO 3779 requires the last four characters to be digits. */
@@ -58,6 +58,10 @@ export const findVinMatches = (words) =>
       confidence: likelihood * getSpanLikelihood(span) * getVinLikelihood(text),
     })),
   );
+
+/** Whether a word is nearly a VIN, so that another crop may recover its missing characters. */
+export const resemblesVin = (words) =>
+  words.map(getLiteralText).some((text) => text.length >= VIN_LENGTH - 4 && /(\d.*){5}/.test(text));
 
 /** The VIN in a barcode's `payload`, or null. It may follow an import flag, `I`, or other fields. */
 export const parseBarcodeVin = (payload) =>

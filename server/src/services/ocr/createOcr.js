@@ -40,6 +40,8 @@ export const createOcr = ({ engineUrl = ENGINE_URL } = {}) => {
     idleTimeout: Infinity,
     // A worker that is blocked in Atomics.wait cannot free the buffers of its last photo.
     atomics: 'disabled',
+    // A small young generation is collected often, which frees tensors sooner.
+    resourceLimits: { maxYoungGenerationSizeMb: 8 },
   });
   const runExclusively = pLimit(1);
   let pendingCount = 0;

@@ -1,14 +1,21 @@
 const BLANK = '';
 const SPACE = ' ';
 const MIN_PROBABILITY = 0.001;
+const MIN_FAINT_PROBABILITY = 0.08;
+
+/** One character spans one or two frames, so a longer run may be two characters that merged. */
+const MIN_MERGED_FRAME_COUNT = 3;
+const MERGED_PROBABILITY = 0.5;
 
 /** Folds a dictionary entry to a capital, a digit or SPACE. Other scripts give null. */
 const toSymbol = (entry) => {
   const character = entry.normalize('NFKC');
-  if (character === 'l') return 'I';
+  if (['l', '|'].includes(character)) return 'I';
   if (/^[a-z0-9]$/i.test(character)) return character.toUpperCase();
   return /^[\p{P}\p{S}\s]$/u.test(character) ? SPACE : null;
 };
+
+const toGlyph = ({ [BLANK]: _blank, [SPACE]: _space, ...glyph }) => glyph;
 
 const findBestSymbol = (probabilities) =>
   Object.keys(probabilities).reduce(
@@ -16,17 +23,34 @@ const findBestSymbol = (probabilities) =>
     BLANK,
   );
 
-/** Collapses each run of frames with the same best symbol to its most confident frame. */
-const collapseFrames = (frames) => {
+/** The best symbol of a frame or, in place of a blank, a faint character that peaks there. */
+const findFrameSymbol = (frames, index) => {
+  const bestSymbol = findBestSymbol(frames[index]);
+  if (bestSymbol !== BLANK) return bestSymbol;
+  const character = findBestSymbol(toGlyph(frames[index]));
+  const neighbours = [index - 1, index + 1].map((other) => frames[other]?.[character] ?? 0);
+  return frames[index][character] > Math.max(MIN_FAINT_PROBABILITY, ...neighbours)
+    ? character
+    : BLANK;
+};
+
+/** Groups consecutive frames that have the same symbol. `peak` is a run's most confident frame. */
+const listRuns = (frames) => {
   const runs = [];
-  for (const probabilities of frames) {
-    const symbol = findBestSymbol(probabilities);
+  for (const [index, frame] of frames.entries()) {
+    const symbol = findFrameSymbol(frames, index);
+    if (runs.at(-1)?.symbol !== symbol) runs.push({ symbol, peak: frame, frameCount: 0 });
     const run = runs.at(-1);
-    if (run?.symbol !== symbol) runs.push({ symbol, probabilities });
-    else if (probabilities[symbol] > run.probabilities[symbol]) run.probabilities = probabilities;
+    run.frameCount += 1;
+    if (frame[symbol] > run.peak[symbol]) run.peak = frame;
   }
   return runs.filter(({ symbol }) => symbol !== BLANK);
 };
+
+const listRunGlyphs = ({ symbol, peak, frameCount }) =>
+  frameCount < MIN_MERGED_FRAME_COUNT
+    ? [toGlyph(peak)]
+    : [toGlyph(peak), { [symbol]: MERGED_PROBABILITY }];
 
 /**
  * Creates a greedy CTC decoder from the recognition model's output tensor to words of glyphs. The
@@ -52,10 +76,9 @@ export const createCtcDecoder = (dictionary) => {
       readFrame(data, index * classCount),
     );
     const words = [[]];
-    for (const { symbol, probabilities } of collapseFrames(frames)) {
-      const { [BLANK]: _blank, [SPACE]: _space, ...glyph } = probabilities;
-      if (symbol === SPACE) words.push([]);
-      else words.at(-1).push(glyph);
+    for (const run of listRuns(frames)) {
+      if (run.symbol === SPACE) words.push([]);
+      else words.at(-1).push(...listRunGlyphs(run));
     }
     return words.filter((word) => word.length > 0);
   };

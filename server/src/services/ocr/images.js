@@ -3,21 +3,20 @@ import sharp from 'sharp';
 
 import { getCorners } from './regions.js';
 
-/** Every image in the OCR service is `{ data, width, height }` with 8-bit RGB pixels. */
-const CHANNEL_COUNT = 3;
 const BACKGROUND = '#808080';
 
 /** The input height of the recognition model. */
-export const LINE_HEIGHT = 48;
+const LINE_HEIGHT = 48;
 const MIN_LINE_WIDTH = 16;
 const MAX_LINE_WIDTH = 1200;
 
-export const openImage = ({ data, width, height }) =>
-  sharp(data, { raw: { width, height, channels: CHANNEL_COUNT } });
+/** An image is `{ data, width, height }` with 8-bit pixels, in RGB unless `channels` is 1. */
+export const openImage = ({ data, width, height, channels = 3 }) =>
+  sharp(data, { raw: { width, height, channels } });
 
 const renderImage = async (pipeline) => {
   const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
-  return new Image(info.width, info.height, CHANNEL_COUNT, data);
+  return new Image(info.width, info.height, info.channels, data);
 };
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
@@ -57,11 +56,12 @@ export const cropLine = async (image, region, variant = {}) => {
   const corners = getCorners({ ...region, width, height }, shear);
   const bounds = getBounds(image, corners);
 
-  // cropRotated is slow and has no anti-aliasing, so sharp downscales its input first.
+  // cropRotated is slow and has no anti-aliasing, so its input is downscaled and greyscale.
   const scale = Math.min(1, LINE_HEIGHT / height);
   const source = await renderImage(
     openImage(image)
       .extract(bounds)
+      .greyscale()
       .resize(scaleLength(bounds.width, scale), scaleLength(bounds.height, scale), { fit: 'fill' }),
   );
   const line = source.cropRotated(
@@ -73,6 +73,7 @@ export const cropLine = async (image, region, variant = {}) => {
     openImage(line)
       .resize(clamp(lineWidth, MIN_LINE_WIDTH, MAX_LINE_WIDTH), LINE_HEIGHT, { fit: 'fill' })
       .blur(blur)
-      .normalise(),
+      .normalise()
+      .toColourspace('srgb'),
   );
 };

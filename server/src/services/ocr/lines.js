@@ -1,9 +1,4 @@
-import { rankCandidates } from '@keyrail/domain/readings/candidates';
-
 import { isContinuation } from './regions.js';
-
-const MAX_REREAD_COUNT = 2;
-const MIN_REREAD_SHARE = 0.01;
 
 const joinReadings = (first, second) =>
   isContinuation(first.regions[0], second.regions[0])
@@ -28,15 +23,6 @@ export async function* readLines(engine, image, regions, variant) {
     previousReadings.push(reading);
   }
 }
-
-/** The few `readings` that hold the best matches. */
-export const selectBestReadings = (readings, findMatches) =>
-  readings
-    .map((reading) => ({ reading, score: rankCandidates([reading], findMatches)[0]?.score ?? 0 }))
-    .sort((first, second) => second.score - first.score)
-    .filter(({ score }, _index, [best]) => score > best.score * MIN_REREAD_SHARE)
-    .slice(0, MAX_REREAD_COUNT)
-    .map(({ reading }) => reading);
 
 /** Recognises each of `readings` again with each crop of `variants`, so that misreads are outvoted. */
 export const rereadLines = async (engine, image, readings, variants) => {

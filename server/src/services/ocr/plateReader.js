@@ -1,11 +1,14 @@
 import { rankCandidates, selectCandidates } from '@keyrail/domain/readings/candidates';
 import { findVrmMatches } from '@keyrail/domain/readings/plates';
 
-import { readLines, rereadLines, selectBestReadings } from './lines.js';
+import { readLines, rereadLines } from './lines.js';
 import { alignRegion } from './regions.js';
 
 const MAX_REGION_COUNT = 6;
 const MAX_TILT = Math.PI / 3;
+const MAX_REREAD_COUNT = 2;
+const MIN_REREAD_CONFIDENCE = 0.00001;
+const MIN_REREAD_SHARE = 0.01;
 const SUFFICIENT_CONFIDENCE = 0.06;
 
 /** The detector finds a limited range of text heights: a small size suits a close plate. */
@@ -20,7 +23,7 @@ const PASSES = [
 /** Plate characters are narrow: without `stretch`, the recognition model merges `11` into `1`. */
 const FIRST_CROP = { stretch: 1.3, padding: 0 };
 const CROP_VARIANTS = [
-  { heightScale: 0.9, stretch: 1.7 },
+  { heightScale: 0.9, stretch: 2 },
   { shear: 0.2, stretch: 1.5 },
   { shear: -0.2, stretch: 1.5 },
 ];
@@ -30,6 +33,16 @@ const getProminence = (image, { x, y, height }) => {
   const distance = Math.hypot(x / image.width - 0.5, y / image.height - 0.5);
   return (height * (1 - distance)) ** 2;
 };
+
+/** The few `readings` that hold the best matches. */
+const selectBestReadings = (readings) =>
+  readings
+    .map((reading) => ({ reading, ...rankCandidates([reading], findVrmMatches)[0] }))
+    .filter(({ confidence = 0 }) => confidence >= MIN_REREAD_CONFIDENCE)
+    .sort((first, second) => second.score - first.score)
+    .filter(({ score }, _index, [best]) => score > best.score * MIN_REREAD_SHARE)
+    .slice(0, MAX_REREAD_COUNT)
+    .map(({ reading }) => reading);
 
 const readPass = async (engine, photo, { sizes, angle }) => {
   const readings = [];

@@ -1,9 +1,14 @@
 import { rankCandidates, selectCandidates } from '@keyrail/domain/readings/candidates';
 import { getGlyphConfidence, toWords } from '@keyrail/domain/readings/glyphs';
-import { findVinMatches, getVinLikelihood } from '@keyrail/domain/readings/vins';
+import {
+  findVinMatches,
+  getVinLikelihood,
+  resemblesVin,
+  VIN_LENGTH,
+} from '@keyrail/domain/readings/vins';
 
 import { deskewImage } from './images.js';
-import { readLines, rereadLines, selectBestReadings } from './lines.js';
+import { readLines, rereadLines } from './lines.js';
 import { alignRegion, getAspectRatio, isSameLine, reverseRegion } from './regions.js';
 
 const MIN_ASPECT_RATIO = 2.5;
@@ -11,8 +16,10 @@ const TYPICAL_ASPECT_RATIO = 9;
 const ORIENTATION_SAMPLE_COUNT = 3;
 const DECISIVE_LEGIBILITY_MARGIN = 8;
 const MIN_LEGIBLE_SHARE = 0.85;
-const SUFFICIENT_CONFIDENCE = 0.3;
-const MIN_VIN_FRAGMENT_LENGTH = 13;
+const SUFFICIENT_SCORE = 0.25;
+const PROMISING_SCORE = 0.002;
+const MAX_REREAD_COUNT = 3;
+const MAX_BARCODE_SKEW = 0.05;
 const BARCODE_WEIGHT = 5;
 
 /** `defaultAngle` applies until text is found: the detector merges dense lines that are sideways. */
@@ -49,14 +56,19 @@ const findTextAngle = async (engine, image, regions) => {
 
 const getShapeError = (region) => Math.abs(Math.log(getAspectRatio(region) / TYPICAL_ASPECT_RATIO));
 
-const hasVin = (readings) =>
-  rankCandidates(readings, findVinMatches)[0]?.confidence >= SUFFICIENT_CONFIDENCE;
+const getBestScore = (readings) => rankCandidates(readings, findVinMatches)[0]?.score ?? 0;
+
+const hasVin = (readings) => getBestScore(readings) >= SUFFICIENT_SCORE;
+
+const isPromising = (reading) =>
+  (reading.regions.length === 1 && resemblesVin(reading.words)) ||
+  getBestScore([reading]) >= PROMISING_SCORE;
 
 /** Whether a reading is clearly a label's other wording, which later passes can skip. */
 const isLegiblePhrase = ({ regions, words }) =>
   regions.length === 1 &&
   words.length > 1 &&
-  words.every((word) => word.length < MIN_VIN_FRAGMENT_LENGTH) &&
+  !resemblesVin(words) &&
   getLegibility(words) >= words.flat().length * MIN_LEGIBLE_SHARE;
 
 const detectUnreadRegions = async (engine, photo, pass, previousReadings) => {
@@ -70,12 +82,18 @@ const detectUnreadRegions = async (engine, photo, pass, previousReadings) => {
 
 const readRegions = async (engine, photo, regions, { blur }) => {
   const readings = [];
+  let rereadCount = 0;
   for await (const reading of readLines(engine, photo, regions, { blur })) {
+    // A VIN that fits one region would otherwise vote again with each neighbouring line.
+    if (reading.regions.length > 1 && reading.words.some((word) => word.length >= VIN_LENGTH))
+      continue;
     readings.push(reading);
-    if (hasVin([reading])) break;
+    if (rereadCount === MAX_REREAD_COUNT || !isPromising(reading)) continue;
+    rereadCount += 1;
+    readings.push(...(await rereadLines(engine, photo, [reading], CROP_VARIANTS)));
+    if (hasVin(readings)) break;
   }
-  const bestReadings = selectBestReadings(readings, findVinMatches);
-  return [...readings, ...(await rereadLines(engine, photo, bestReadings, CROP_VARIANTS))];
+  return readings;
 };
 
 /** Returns the readings of the text in `photo`, and the `angle` of that text if there is any. */
@@ -94,14 +112,17 @@ const readPrintedText = async (engine, photo) => {
   return { readings, angle };
 };
 
+/** The barcode reader scans only rows and columns. */
+const isSkewed = (angle = 0) => Math.abs(Math.sin(angle) * Math.cos(angle)) > MAX_BARCODE_SKEW;
+
 export const readVin = async (engine, photo) => {
   const barcodeVins = await engine.readBarcodeVins(photo);
   // A part number can have the shape of a VIN, so an unlikely one competes with the printed text.
-  const likelyVin = barcodeVins.find((vin) => getVinLikelihood(vin) >= SUFFICIENT_CONFIDENCE);
+  const likelyVin = barcodeVins.find((vin) => getVinLikelihood(vin) >= SUFFICIENT_SCORE);
   if (likelyVin) return { text: likelyVin, candidates: [likelyVin] };
 
   const { readings, angle } = await readPrintedText(engine, photo);
-  if (angle && barcodeVins.length === 0) {
+  if (barcodeVins.length === 0 && isSkewed(angle)) {
     barcodeVins.push(...(await engine.readBarcodeVins(await deskewImage(photo, angle))));
   }
   const barcodeReadings = barcodeVins.map((vin) => ({
