@@ -21,8 +21,14 @@ const UK_NUMERIC_DATE_FORMAT = createUkFormat({
 const UK_TIME_FORMAT = createUkFormat({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
 const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
-/** Every time parameter in this module is an ISO string, a Date or epoch milliseconds. */
+/** A time is an ISO string, a Date or epoch milliseconds. */
 export const getElapsedMs = (start, end) => new Date(end).getTime() - new Date(start).getTime();
+
+/** Orders UTC ISO strings, the earlier first, without parsing them. */
+export const compareIsoTimes = (first, second) => {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+};
 
 /** Rounds down to the largest whole unit: "5 minutes", "3 hours", "2 days". */
 export const formatDuration = (durationMs) => {

@@ -2,7 +2,14 @@ import { formatDeadline, getDeadlineStatus } from '../deadlines.js';
 import { formatCount } from '../formatting.js';
 import { TASK_TYPE_LABELS } from '../labels.js';
 import { listOpenTasks } from '../tasks.js';
-import { DAY_MS, countUkDays, formatAge, formatStockAge, getElapsedMs } from '../time.js';
+import {
+  DAY_MS,
+  compareIsoTimes,
+  countUkDays,
+  formatAge,
+  formatStockAge,
+  getElapsedMs,
+} from '../time.js';
 import { findPendingApproval, isKeyOutstanding } from '../vehicle.js';
 import { isOverTarget } from './stockFigures.js';
 
@@ -13,7 +20,7 @@ const describePrepBlocker = (vehicle, now) => {
 
   const [longestRunning] = openTasks
     .filter(({ status }) => status === 'in_progress')
-    .sort((first, second) => getElapsedMs(second.statusChangedAt, first.statusChangedAt));
+    .sort((first, second) => compareIsoTimes(first.statusChangedAt, second.statusChangedAt));
   if (longestRunning) {
     const age = formatAge(longestRunning.statusChangedAt, now);
     return `${TASK_TYPE_LABELS[longestRunning.type]} in progress for ${age}`;
@@ -72,5 +79,6 @@ export const listUrgentVehicles = (vehicles, { targetDays, now }) =>
     .map((vehicle) => findUrgency(vehicle, { targetDays, now }))
     .filter(Boolean)
     .sort(
-      (first, second) => first.rank - second.rank || getElapsedMs(second.sortTime, first.sortTime),
+      (first, second) =>
+        first.rank - second.rank || compareIsoTimes(first.sortTime, second.sortTime),
     );

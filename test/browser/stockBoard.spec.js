@@ -2,20 +2,11 @@ import { readBody } from '../support/apiClient.js';
 import { checkIn, updateTask, updateVehicle } from '../support/stock.js';
 import { VIEWPORTS } from './support/devices.js';
 import { expect, test } from './support/fixtures.js';
+import { listPlatesFromTop } from './support/lists.js';
 
 const getSearchField = (page) => page.getByRole('searchbox', { name: 'Search stock' });
 const getRows = (page) => page.getByTestId('vehicle-row');
 const getDetailPane = (page) => page.getByRole('region', { name: 'Vehicle detail' });
-
-/** The list recycles its rows, so their order on screen can differ from their order in the DOM. */
-const listPlatesFromTop = (page) =>
-  getRows(page).evaluateAll((rows) =>
-    rows
-      .sort(
-        (first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top,
-      )
-      .map((row) => row.innerText.split('\n')[0]),
-  );
 
 test('acceptance check 6: the car with key 14 is listed first for "14"', async ({
   team,
@@ -30,7 +21,9 @@ test('acceptance check 6: the car with key 14 is listed first for "14"', async (
 
   await getSearchField(page).pressSequentially('14');
 
-  await expect.poll(() => listPlatesFromTop(page)).toEqual(['AB12 CDE', 'SN68 KVO', 'YK14 RZT']);
+  await expect
+    .poll(() => listPlatesFromTop(getRows(page)))
+    .toEqual(['AB12 CDE', 'SN68 KVO', 'YK14 RZT']);
 });
 
 test('the header total opens the cars that have no key', async ({ team, openDevice }) => {

@@ -19,3 +19,5 @@ export const TASK_TYPE_ICONS = {
   valet: 'local-car-wash',
   bodywork: 'format-paint',
 };
+
+export const DEADLINE_TONES = { missed: 'red', soon: 'amber', later: 'blue' };

@@ -5,6 +5,7 @@ import SignInScreen from '../screens/auth/SignInScreen.js';
 import CheckInScreen from '../screens/checkIn/CheckInScreen.js';
 import NotFoundScreen from '../screens/common/NotFoundScreen.js';
 import SettingsScreen from '../screens/settings/SettingsScreen.js';
+import MyTasksScreen from '../screens/myTasks/MyTasksScreen.js';
 import StockScreen from '../screens/stock/StockScreen.js';
 import UnsentChangesScreen from '../screens/unsent/UnsentChangesScreen.js';
 import VehicleScreen from '../screens/vehicle/VehicleScreen.js';
@@ -35,6 +36,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.myTasks,
+    component: MyTasksScreen,
     placement: 'drawer',
     path: 'tasks',
     title: 'My tasks',
@@ -50,6 +52,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.keys,
+    component: lazy(() => import('../screens/keys/KeysScreen.js')),
     placement: 'drawer',
     path: 'keys',
     title: 'Keys',

@@ -5,25 +5,22 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme.js';
-import { useMemberNames } from '../../hooks/useTeam.js';
 import { formatVehicleCaption } from '../../utils/vehicleCaption.js';
 import Text from '../base/Text.js';
-import Badge from '../display/Badge.js';
 import Card from '../display/Card.js';
 import Row from '../layout/Row.js';
-import SyncBadge from '../sync/SyncBadge.js';
-import KeyTag from './KeyTag.js';
 import NumberPlate from './NumberPlate.js';
 import PrepProgress from './PrepProgress.js';
 import StageBadge from './StageBadge.js';
+import VehicleFlags from './VehicleFlags.js';
+import VehicleKeyTag from './VehicleKeyTag.js';
 import VehicleThumbnail from './VehicleThumbnail.js';
 
 const BORDER_WIDTH = 2;
 
 /** A vehicle in a list. Pressing it calls `onOpen(vehicle.id)`. */
 const VehicleRow = ({ vehicle, now, note, highlighted, onOpen }) => {
-  const getMemberName = useMemberNames();
-  const { keyNumber, keyHolderId, location } = vehicle;
+  const { location } = vehicle;
   const ageText = isLive(vehicle)
     ? formatStockAge(vehicle, now)
     : `left ${formatRelativeDay(vehicle.archivedAt, now)}`;
@@ -39,17 +36,11 @@ const VehicleRow = ({ vehicle, now, note, highlighted, onOpen }) => {
       <View style={styles.details}>
         <Row style={styles.spread}>
           <NumberPlate vehicle={vehicle} />
-          {isLive(vehicle) && (
-            <KeyTag
-              keyNumber={keyNumber}
-              holderName={keyHolderId && getMemberName(keyHolderId)}
-              style={styles.shrink}
-            />
-          )}
+          {isLive(vehicle) && <VehicleKeyTag vehicle={vehicle} />}
         </Row>
         <Row style={styles.spread}>
           <Text variant="label" color={COLORS.text} numberOfLines={1} style={styles.shrink}>
-            {formatMakeAndModel(vehicle) || 'Make not recorded'}
+            {formatMakeAndModel(vehicle) || 'No make or model'}
           </Text>
           {location ? (
             <Text
@@ -69,12 +60,7 @@ const VehicleRow = ({ vehicle, now, note, highlighted, onOpen }) => {
           <StageBadge stage={vehicle.stage} />
           <PrepProgress prepDone={vehicle.prepDone} />
         </Row>
-        {(vehicle.syncState || note) && (
-          <Row gap={SPACING.xs} wrap>
-            <SyncBadge vehicle={vehicle} />
-            {note && <Badge label={note} />}
-          </Row>
-        )}
+        <VehicleFlags vehicle={vehicle} now={now} note={note} />
       </View>
     </Card>
   );

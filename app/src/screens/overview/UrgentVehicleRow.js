@@ -4,20 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import Text from '../../components/base/Text.js';
 import Touchable from '../../components/base/Touchable.js';
 import Row from '../../components/layout/Row.js';
-import KeyTag from '../../components/vehicle/KeyTag.js';
 import NumberPlate from '../../components/vehicle/NumberPlate.js';
 import PrepProgress from '../../components/vehicle/PrepProgress.js';
+import VehicleKeyTag from '../../components/vehicle/VehicleKeyTag.js';
 import { COLORS, SPACING } from '../../constants/theme.js';
 import { useBreakpoint } from '../../hooks/useBreakpoint.js';
 import { useOpenVehicle } from '../../hooks/useOpenVehicle.js';
-import { useMemberNames } from '../../hooks/useTeam.js';
 
 /** One line of columns at a desk, and stacked lines below that width. */
 const UrgentVehicleRow = ({ vehicle, reason, detail }) => {
   const { isDesk } = useBreakpoint();
   const openVehicle = useOpenVehicle();
-  const getMemberName = useMemberNames();
-  const { keyNumber, keyHolderId } = vehicle;
 
   const explanation = (
     <>
@@ -40,7 +37,7 @@ const UrgentVehicleRow = ({ vehicle, reason, detail }) => {
         {isDesk && explanation}
         {isDesk && <PrepProgress prepDone={vehicle.prepDone} style={styles.fixedColumn} />}
         <View style={[styles.keyColumn, isDesk && styles.fixedColumn]}>
-          <KeyTag keyNumber={keyNumber} holderName={keyHolderId && getMemberName(keyHolderId)} />
+          <VehicleKeyTag vehicle={vehicle} />
         </View>
       </Row>
       {!isDesk && <View>{explanation}</View>}

@@ -11,6 +11,7 @@ import HistoryCard from './history/HistoryCard.js';
 import PrepCard from './prep/PrepCard.js';
 import DetailsCard from './summary/DetailsCard.js';
 import SummaryCard from './summary/SummaryCard.js';
+import TrackingCard from './summary/TrackingCard.js';
 import VehicleNotices from './summary/VehicleNotices.js';
 import VehicleUnavailable from './VehicleUnavailable.js';
 
@@ -46,6 +47,7 @@ const VehiclePage = ({ vehicleId, renderActions }) => {
             {isLive(vehicle) && renderActions?.(vehicle)}
             {isLive(vehicle) && <RoleLimitNote permission="editVehicle" />}
           </SummaryCard>
+          {isLive(vehicle) && <TrackingCard vehicle={vehicle} />}
           <PrepCard vehicle={vehicle} photos={photos} layout={layout} />
           <DetailsCard vehicle={vehicle} />
           <RegistryCard vehicle={vehicle} />

@@ -1,4 +1,7 @@
+import { isLive } from '@keyrail/domain/vehicle';
+
 import Button from '../../../components/buttons/Button.js';
+import CommentButton from '../../../components/comments/CommentButton.js';
 import Card from '../../../components/display/Card.js';
 import LoadingState from '../../../components/feedback/LoadingState.js';
 import Notice from '../../../components/feedback/Notice.js';
@@ -6,10 +9,11 @@ import Timeline from './Timeline.js';
 
 /** `details` is the result of useVehicleDetails. */
 const HistoryCard = ({ details }) => {
-  const { events, hasOlderEvents, loadOlderEvents, isLoading, error, retry } = details;
+  const { vehicle, events, hasOlderEvents, loadOlderEvents, isLoading, error, retry } = details;
 
   return (
     <Card title="History">
+      {isLive(vehicle) && <CommentButton vehicle={vehicle} />}
       {events.length > 0 && (
         <Timeline events={events} hasOlderEvents={hasOlderEvents} onLoadOlder={loadOlderEvents} />
       )}

@@ -1,0 +1,30 @@
+import { FlashList } from '@shopify/flash-list';
+
+import { useAction } from '../../hooks/useAction.js';
+import { usePagePadding } from '../../hooks/usePagePadding.js';
+import { useSyncNow } from '../../hooks/useSyncStatus.js';
+
+// By default FlashList keeps a visible row in view when the order changes, hiding the new first row.
+const SCROLL_ANCHORING = { disabled: true };
+
+const getItemId = ({ id }) => id;
+
+/** A virtualised list of synced items that have an `id`, with pull to refresh. */
+const PageList = (listProps) => {
+  const padding = usePagePadding();
+  const refresh = useAction(useSyncNow());
+
+  return (
+    <FlashList
+      keyExtractor={getItemId}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      refreshing={refresh.isBusy}
+      onRefresh={refresh.run}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={padding}
+      {...listProps}
+    />
+  );
+};
+
+export default PageList;

@@ -1,0 +1,75 @@
+import { formatNumber } from '@keyrail/domain/formatting';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import Badge from '../../components/display/Badge.js';
+import SectionHeading from '../../components/display/SectionHeading.js';
+import EmptyState from '../../components/feedback/EmptyState.js';
+import PageList from '../../components/layout/PageList.js';
+import Row from '../../components/layout/Row.js';
+import { SPACING } from '../../constants/theme.js';
+import CabinetTag from './CabinetTag.js';
+import KeySheet from './KeySheet.js';
+
+const MIN_TAG_WIDTH = 92;
+const KEY_COLLATOR = new Intl.Collator('en-GB', { numeric: true });
+
+const listByKeyNumber = (vehicles) =>
+  vehicles
+    .filter(({ keyNumber }) => keyNumber !== null)
+    .sort((first, second) => KEY_COLLATOR.compare(first.keyNumber, second.keyNumber));
+
+const KeyCabinet = ({ vehicles, keyActions }) => {
+  const { fontScale } = useWindowDimensions();
+  const [columnCount, setColumnCount] = useState(4);
+  const [selectedId, setSelectedId] = useState(null);
+  const keyedVehicles = useMemo(() => listByKeyNumber(vehicles), [vehicles]);
+  const outCount = keyedVehicles.filter(({ keyHolderId }) => keyHolderId !== null).length;
+  const selectedVehicle = keyedVehicles.find(({ id }) => id === selectedId);
+
+  const handleLayout = ({ nativeEvent: { layout } }) => {
+    // A screen that another one covers has no width.
+    if (layout.width > 0)
+      setColumnCount(Math.max(2, Math.floor(layout.width / (MIN_TAG_WIDTH * fontScale))));
+  };
+
+  const header = (
+    <Row wrap style={styles.header}>
+      <SectionHeading title="Cabinet" style={styles.fill} />
+      <Badge label={`${formatNumber(keyedVehicles.length - outCount)} in`} tone="charcoal" />
+      <Badge label={`${formatNumber(outCount)} out`} tone="amber" />
+    </Row>
+  );
+
+  return (
+    <View onLayout={handleLayout} style={styles.fill}>
+      <PageList
+        data={keyedVehicles}
+        numColumns={columnCount}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon="vpn-key"
+            title="The cabinet is empty"
+            message="Give a car a key number and its tag hangs here."
+          />
+        }
+        renderItem={({ item }) => <CabinetTag vehicle={item} onSelect={setSelectedId} />}
+      />
+      {selectedVehicle && (
+        <KeySheet
+          vehicle={selectedVehicle}
+          keyActions={keyActions}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
+});
+
+export default KeyCabinet;

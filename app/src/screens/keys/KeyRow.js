@@ -1,0 +1,55 @@
+import { formatMakeAndModel } from '@keyrail/domain/formatting';
+import { StyleSheet } from 'react-native';
+
+import Text from '../../components/base/Text.js';
+import Touchable from '../../components/base/Touchable.js';
+import Button from '../../components/buttons/Button.js';
+import Card from '../../components/display/Card.js';
+import KeyActionButton from '../../components/keys/KeyActionButton.js';
+import { useKeyStatus } from '../../components/keys/useKeyStatus.js';
+import Row from '../../components/layout/Row.js';
+import KeyTag from '../../components/vehicle/KeyTag.js';
+import NumberPlate from '../../components/vehicle/NumberPlate.js';
+import { COLORS, RADII, SPACING } from '../../constants/theme.js';
+import { useOpenVehicle } from '../../hooks/useOpenVehicle.js';
+import { formatPlateText } from '../../utils/plateText.js';
+
+/** A vehicle whose key is out, or that has no key number. */
+const KeyRow = ({ vehicle, keyActions, onAddKey }) => {
+  const openVehicle = useOpenVehicle();
+  const { status, title, detail } = useKeyStatus(vehicle);
+  const hasKey = vehicle.keyNumber !== null;
+
+  return (
+    <Card role="group" aria-label={formatPlateText(vehicle)} style={styles.card}>
+      <Touchable onPress={() => openVehicle(vehicle.id)} style={styles.summary}>
+        <Row wrap style={styles.identity}>
+          <KeyTag keyNumber={vehicle.keyNumber} />
+          <NumberPlate vehicle={vehicle} />
+        </Row>
+        <Text variant="label" color={COLORS.text} numberOfLines={1}>
+          {hasKey ? title : formatMakeAndModel(vehicle)}
+        </Text>
+        {detail && <Text variant="detail">{detail}</Text>}
+      </Touchable>
+      {hasKey ? (
+        <KeyActionButton vehicle={vehicle} status={status} keyActions={keyActions} />
+      ) : (
+        <Button label="Add key" variant="outline" size="small" onPress={() => onAddKey(vehicle)} />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.sm,
+    padding: SPACING.gutter,
+  },
+  summary: { flex: 1, borderRadius: RADII.md },
+  identity: { marginBottom: SPACING.xs },
+});
+
+export default KeyRow;

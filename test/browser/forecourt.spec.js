@@ -1,0 +1,131 @@
+import { findTask } from '@keyrail/domain/tasks';
+
+import { readBody } from '../support/apiClient.js';
+import { checkIn, finishTasks, readVehicle, updateTask } from '../support/stock.js';
+import { decideApproval } from '../support/team.js';
+import { expect, test } from './support/fixtures.js';
+import { listPlatesFromTop } from './support/lists.js';
+
+const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
+
+const setValetTrade = ({ admin, prep }) =>
+  readBody(admin.patch(`/members/${prep.id}`, { trades: ['valet'] }));
+
+const takeKey = (user, vehicle) =>
+  readBody(user.put(`/vehicles/${vehicle.id}/key-holder`, { holderId: user.id }));
+
+const readValetTask = async (user, vehicle) => findTask(await readVehicle(user, vehicle), 'valet');
+
+test('a Saturday: a key changes hands, and the reserved car tops the valeter’s tasks', async ({
+  team,
+  openDevice,
+}) => {
+  await setValetTrade(team);
+  const started = await checkIn(team.sales, { vrm: 'SN68KVO', keyNumber: '9' });
+  await updateTask(team.prep, started, 'valet', { status: 'in_progress' });
+  const vehicle = await checkIn(team.sales, { vrm: 'AB12CDE', keyNumber: '14' });
+  await finishTasks(team.manager, vehicle);
+  await decideApproval(team.manager, vehicle.id);
+  const manager = await openDevice({ user: team.manager, path: '/keys', viewport: 'desk' });
+  const valeter = await openDevice({ user: team.prep, path: '/tasks' });
+  const sales = await openDevice({ user: team.sales });
+
+  await test.step('the manager takes key 14 for a test drive', async () => {
+    await clickButton(manager, 'Key 14, AB12 CDE');
+    await clickButton(manager, 'Take key');
+    await clickButton(manager, 'Test drive');
+  });
+
+  await test.step('sales find the car by key, see who has it and take it over', async () => {
+    await sales.getByRole('searchbox').fill('14');
+    await sales.getByRole('img', { name: 'Key 14, with Morgan Manager' }).click();
+    await expect(sales.getByText(/· Test drive/)).toBeVisible();
+    await clickButton(sales, 'Take over');
+    await expect(manager.getByRole('dialog')).toContainText('With Sam Sales');
+  });
+
+  await test.step('sales move the car and reserve it for 15:00', async () => {
+    await sales.getByRole('button', { name: /Location/ }).click();
+    await sales.getByRole('radio', { name: 'Valet bay' }).click();
+    await sales.getByRole('button', { name: /Not reserved/ }).click();
+    await sales.getByLabel('Time', { exact: true }).fill('15:00');
+    await sales.getByRole('switch', { name: /Reopen Valet/ }).click();
+    await clickButton(sales, 'Reserve');
+  });
+
+  await test.step('sales mention the valeter', async () => {
+    await clickButton(sales, 'Add a comment');
+    await sales.getByRole('textbox', { name: 'Comment' }).fill('Mats too please @pa');
+    await clickButton(sales, 'Pat Prep');
+    await clickButton(sales, 'Post');
+    const listTopics = async () =>
+      (await readBody(team.prep.get('/notifications'))).notifications.map(({ topic }) => topic);
+    await expect.poll(listTopics).toContain('mentions');
+  });
+
+  const cards = valeter.getByRole('group', { name: /^Valet on/ });
+  await expect(cards.filter({ hasText: 'AB12 CDE' })).toContainText(
+    /Sam Sales.*Valet bay.*Due \w+ 15:00/,
+  );
+  await expect.poll(() => listPlatesFromTop(cards)).toEqual(['AB12 CDE', 'SN68 KVO']);
+});
+
+test('two taps take a task from to do to done', async ({ team, openDevice }) => {
+  await setValetTrade(team);
+  const vehicle = await checkIn(team.sales);
+  const page = await openDevice({ user: team.prep, path: '/tasks' });
+
+  await clickButton(page, 'Start');
+  await clickButton(page, 'Mark done');
+
+  await expect
+    .poll(() => readValetTask(team.prep, vehicle))
+    .toMatchObject({ status: 'done', assignee: team.prep.id });
+});
+
+test('Undo returns a started task to the unassigned list', async ({ team, openDevice }) => {
+  await setValetTrade(team);
+  const vehicle = await checkIn(team.sales);
+  const page = await openDevice({ user: team.prep, path: '/tasks' });
+
+  await clickButton(page, 'Start');
+  await clickButton(page, 'Undo');
+
+  await expect
+    .poll(() => readValetTask(team.prep, vehicle))
+    .toMatchObject({ status: 'todo', assignee: null, updatedBy: team.prep.id });
+});
+
+test('a task note from prep staff shows in the timeline', async ({ team, openDevice }) => {
+  await setValetTrade(team);
+  await checkIn(team.sales, { vrm: 'AB12CDE' });
+  const page = await openDevice({ user: team.prep, path: '/tasks' });
+
+  await clickButton(page, 'Add note');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Burn on the rear seat');
+  await clickButton(page, 'Save note');
+  await page.getByRole('button', { name: /AB12 CDE/ }).click();
+
+  await expect(page.getByRole('region', { name: 'Vehicle detail' })).toContainText(
+    /Valet note added.*Burn on the rear seat/,
+  );
+});
+
+test('prep staff return a key offline, saying where they left the car', async ({
+  team,
+  openDevice,
+}) => {
+  const vehicle = await checkIn(team.sales, { keyNumber: '14' });
+  await takeKey(team.prep, vehicle);
+  const page = await openDevice({ user: team.prep, path: '/keys' });
+  await expect(page.getByRole('heading', { name: 'My keys 1' })).toBeVisible();
+
+  await page.context().setOffline(true);
+  await clickButton(page, 'Return key');
+  await page.getByRole('radio', { name: 'Compound' }).click();
+  await page.context().setOffline(false);
+
+  await expect
+    .poll(() => readVehicle(team.sales, vehicle))
+    .toMatchObject({ keyHolderId: null, location: 'Compound' });
+});
