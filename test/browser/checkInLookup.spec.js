@@ -1,7 +1,14 @@
 import { startLocalRegistry } from '../support/localRegistry.js';
+import { createFixedOcr } from '../support/ocr/fixedOcr.js';
 import { listAccessibilityViolations } from './support/accessibility.js';
 import { test as baseTest, expect } from './support/fixtures.js';
-import { fillFields, getButton, getField, waitForOnlyVehicle } from './support/vehicleForm.js';
+import {
+  attachImages,
+  fillFields,
+  getButton,
+  getField,
+  waitForOnlyVehicle,
+} from './support/vehicleForm.js';
 
 const NO_RECORD_MESSAGE = 'No record – enter details manually';
 
@@ -13,7 +20,8 @@ const test = baseTest.extend({
     await provide(localRegistry);
     await localRegistry.close();
   },
-  serverOptions: ({ localRegistry: { registry } }, provide) => provide({ services: { registry } }),
+  serverOptions: ({ localRegistry: { registry } }, provide) =>
+    provide({ services: { registry, ocr: createFixedOcr({ plate: ['AB12CDE'] }) } }),
 });
 
 const lookUpVrm = async (page, vrm) => {
@@ -81,4 +89,30 @@ test('a lookup with no answer allows typing, and gives way to manual entry after
   await expect(page.getByText('The lookup took too long – enter details manually')).toBeAttached();
   await expect(getField(page, 'Colour')).toBeEditable();
   await expect(getField(page, 'Make')).toHaveValue('Ford');
+});
+
+test('a used car with make, model, key and a photo takes 6 taps and the mileage', async ({
+  team,
+  openDevice,
+}) => {
+  const page = await openDevice({ user: team.sales });
+
+  await getButton(page, '+ Check in').click();
+  await attachImages(page, 'Scan the number plate');
+  await expect(getField(page, 'Mileage')).toBeFocused();
+  await page.keyboard.type('42310');
+  await getButton(page, 'Fiesta').click();
+  await getButton(page, 'Use 1').click();
+  await attachImages(page, 'Take photo');
+  await getButton(page, 'Save').click();
+
+  const { photos, coverPhotoId } = await waitForOnlyVehicle(team.sales, {
+    vrm: 'AB12CDE',
+    make: 'FORD',
+    model: 'Fiesta',
+    mileage: 42_310,
+    keyNumber: '1',
+    photoCount: 2,
+  });
+  expect(photos).toMatchObject([{ isIdentifier: true }, { isIdentifier: false, id: coverPhotoId }]);
 });

@@ -1,13 +1,14 @@
 import { checkIn, updateVehicle } from '../support/stock.js';
 import { expect, test } from './support/fixtures.js';
 import { fillFields, getButton, getField, waitForOnlyVehicle } from './support/vehicleForm.js';
+import { buildVehiclePath, getVehicleDetail } from './support/vehiclePage.js';
 
 test('a new car gains its VRM and VIN, and a change that synced meanwhile is not sent', async ({
   team,
   openDevice,
 }) => {
   const vehicle = await checkIn(team.sales, { vrm: null, lastSix: 'K47291', isNew: true });
-  const page = await openDevice({ user: team.sales, path: `/stock/${vehicle.id}/edit` });
+  const page = await openDevice({ user: team.sales, path: `${buildVehiclePath(vehicle)}/edit` });
   await fillFields(page, { Registration: 'ab12 cde', VIN: 'wf0axxgchakk47291' });
   await updateVehicle(team.manager, vehicle, { colour: 'Red' });
   await expect(getField(page, 'Colour')).toHaveValue('Red');
@@ -21,17 +22,17 @@ test('a new car gains its VRM and VIN, and a change that synced meanwhile is not
 
 test('the browser’s Back asks before it discards typed text', async ({ team, openDevice }) => {
   const vehicle = await checkIn(team.sales);
-  const page = await openDevice({ user: team.sales, path: `/stock/${vehicle.id}` });
+  const page = await openDevice({ user: team.sales, path: buildVehiclePath(vehicle) });
   await getButton(page, 'Edit').click();
   await fillFields(page, { Model: 'Fiesta' });
 
   await page.goBack();
   await getButton(page, 'Keep editing').click();
   await expect(getField(page, 'Model')).toHaveValue('Fiesta');
-  await expect(page).toHaveURL(`/stock/${vehicle.id}/edit`);
+  await expect(page).toHaveURL(`${buildVehiclePath(vehicle)}/edit`);
 
   await page.goBack();
   await getButton(page, 'Discard').click();
-  await expect(page.getByRole('region', { name: 'Vehicle detail' })).toBeVisible();
-  await expect(page).toHaveURL(`/stock/${vehicle.id}`);
+  await expect(getVehicleDetail(page)).toBeVisible();
+  await expect(page).toHaveURL(buildVehiclePath(vehicle));
 });

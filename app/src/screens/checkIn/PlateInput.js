@@ -19,7 +19,7 @@ const PlateInput = ({ kind, inputStyle, ...inputProps }) => (
 
 const styles = StyleSheet.create({
   // Takes nearly all the spare width of its row. A button that wraps fills the next one.
-  plate: { flexGrow: 1000, flexBasis: 150, borderColor: COLORS.outline },
+  plate: { flexGrow: 1000, flexBasis: 140, borderColor: COLORS.outline },
   yellowPlate: { borderColor: COLORS.plateBorder, backgroundColor: COLORS.plate },
   vinPlate: { flexBasis: 205 },
   text: {
