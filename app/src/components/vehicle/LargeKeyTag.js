@@ -7,9 +7,9 @@ import Touchable from '../base/Touchable.js';
 import { describeKey, getKeyAppearance } from './KeyTag.js';
 
 /** The key number of a car's header. With `onPress` it is the button that edits the number. */
-const LargeKeyTag = ({ keyNumber, holderName, onPress, style }) => {
+const LargeKeyTag = ({ keyNumber, onPress, style }) => {
   const { label, icon, tone } = getKeyAppearance(keyNumber);
-  const description = describeKey(keyNumber, holderName);
+  const description = describeKey(keyNumber);
   const Container = onPress ? Touchable : View;
 
   return (
@@ -26,11 +26,6 @@ const LargeKeyTag = ({ keyNumber, holderName, onPress, style }) => {
         <Text variant={keyNumber ? 'title' : 'bodyStrong'} color={COLORS.textOnDark}>
           {label}
         </Text>
-        {holderName ? (
-          <Text variant="caption" color={COLORS.textOnDark} numberOfLines={1}>
-            {holderName}
-          </Text>
-        ) : null}
       </View>
       {onPress && <Icon name="edit" size={16} color={COLORS.textOnDark} />}
     </Container>

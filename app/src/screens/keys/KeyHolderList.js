@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import EmptyState from '../../components/feedback/EmptyState.js';
 import SectionedList from '../../components/layout/SectionedList.js';
 import { useCurrentMember } from '../../hooks/useTeam.js';
-import KeyNumberSheet from '../vehicle/summary/KeyNumberSheet.js';
+import KeyNumberSheet from '../../components/keys/KeyNumberSheet.js';
 import KeyRow from './KeyRow.js';
 
 const buildSections = (vehicles, memberId) => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import LargeKeyTag from '../../../components/vehicle/LargeKeyTag.js';
-import KeyNumberSheet from './KeyNumberSheet.js';
+import KeyNumberSheet from '../../../components/keys/KeyNumberSheet.js';
 
 const KeyNumberControl = ({ vehicle }) => {
   const [isEditing, setIsEditing] = useState(false);

@@ -2,17 +2,17 @@ import { findNextFreeKeyNumber } from '@keyrail/domain/duplicates';
 import { FIELD_LABELS } from '@keyrail/domain/labels';
 import { useState } from 'react';
 
-import Button from '../../../components/buttons/Button.js';
-import Chip from '../../../components/inputs/Chip.js';
-import TextField from '../../../components/inputs/TextField.js';
-import Sheet from '../../../components/overlays/Sheet.js';
-import BlockingVehicleNotice from '../../../components/vehicleForm/BlockingVehicleNotice.js';
-import { isConflictError } from '../../../forms/conflicts.js';
-import { useAction } from '../../../hooks/useAction.js';
-import { useCommands } from '../../../hooks/useCommands.js';
-import { useIsStockLoaded, useVehicles } from '../../../hooks/useVehicles.js';
-import { formatPlateText } from '../../../utils/plateText.js';
-import { showToast } from '../../../utils/toast.js';
+import Button from '../buttons/Button.js';
+import Chip from '../inputs/Chip.js';
+import TextField from '../inputs/TextField.js';
+import Sheet from '../overlays/Sheet.js';
+import BlockingVehicleNotice from '../vehicleForm/BlockingVehicleNotice.js';
+import { isConflictError } from '../../forms/conflicts.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import { useIsStockLoaded, useVehicles } from '../../hooks/useVehicles.js';
+import { formatPlateText } from '../../utils/plateText.js';
+import { showToast } from '../../utils/toast.js';
 
 const KeyNumberSheet = ({ vehicle, onClose }) => {
   const { submitCommand } = useCommands();
