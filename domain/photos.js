@@ -2,6 +2,7 @@ import { hasPermission } from './permissions.js';
 
 export const PHOTO_LONG_EDGE_PX = 1600;
 export const PHOTO_JPEG_QUALITY = 0.7;
+export const LOGO_LONG_EDGE_PX = 512;
 
 export const buildPhotoUrl = (photoId) => `/api/photos/${photoId}`;
 

@@ -1,12 +1,11 @@
 import { KeyrailError, createTooLargeError } from '@keyrail/domain/errors';
-import { PHOTO_LONG_EDGE_PX } from '@keyrail/domain/photos';
+import { LOGO_LONG_EDGE_PX, PHOTO_LONG_EDGE_PX } from '@keyrail/domain/photos';
 import pLimit from 'p-limit';
 
 const MAX_MEGAPIXELS = 50;
 // SVG is excluded: it is a document that can reference other files.
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
 const THUMBNAIL_LONG_EDGE_PX = 400;
-const LOGO_LONG_EDGE_PX = 512;
 // Above the app's 70, so that encoding a second time adds no visible loss.
 const JPEG_QUALITY = 78;
 

@@ -1,20 +1,14 @@
 import { createConflictError, createNotFoundError } from '@keyrail/domain/errors';
+import { getLastAdminBlocker, isActiveAdmin, isApprovedMember } from '@keyrail/domain/members';
 import { assertPermission } from '@keyrail/domain/permissions';
 import { eraseMembership, findMembership, updateMembership } from '../models/memberships.js';
 import { listAssignedOpenTasks } from '../models/tasks.js';
 import { executeCommands } from './executeCommands.js';
 import { withdrawJoinRequest } from './joinRequests.js';
 
-const isActiveAdmin = ({ role, state }) => role === 'admin' && state === 'active';
-
 const assertNotLastAdmin = (write, member) => {
-  const hasOtherAdmin = write.members.some(
-    (other) => other.id !== member.id && isActiveAdmin(other),
-  );
-  if (isActiveAdmin(member) && !hasOtherAdmin) {
-    const message = 'The dealership needs at least one admin. Make someone else an admin first.';
-    throw createConflictError('last_admin', message);
-  }
+  const blocker = getLastAdminBlocker(member, write.members);
+  if (blocker) throw createConflictError('last_admin', blocker);
 };
 
 const unassignOpenTasks = async (write, member) => {
@@ -32,7 +26,7 @@ export const changeMember = async (write, memberId, changes) => {
   assertPermission(write.actor.role, 'managePeople');
   const member = await findMembership(write.db, memberId);
   if (!member) throw createNotFoundError('That person could not be found.');
-  if (member.state === 'pending' || member.state === 'rejected') {
+  if (!isApprovedMember(member)) {
     throw createConflictError('not_approved', 'This person hasn’t been approved to join.');
   }
 
