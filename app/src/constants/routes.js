@@ -1,6 +1,12 @@
 /** Route names. navigation/screens.js gives each one its component, address and title. */
 export const ROUTES = {
   signIn: 'SignIn',
+  welcome: 'Welcome',
+  workspaceSetup: 'WorkspaceSetup',
+  join: 'Join',
+  waiting: 'Waiting',
+  rejected: 'Rejected',
+  suspended: 'Suspended',
   drawer: 'Drawer',
 
   stock: 'Stock',
@@ -17,6 +23,7 @@ export const ROUTES = {
   checkIn: 'CheckIn',
   overviewVehicles: 'OverviewVehicles',
   import: 'Import',
+  dealership: 'Dealership',
   inbox: 'Inbox',
   unsent: 'Unsent',
 };

@@ -5,6 +5,7 @@ import { getServerUrl } from '../config/appSettings.js';
 import { createApiClient } from './apiClient.js';
 import { documents } from './documents';
 import { createId } from './ids';
+import { pickLogo } from './logoPicker.js';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker.js';
 import { tabs } from './tabs';
@@ -18,6 +19,7 @@ export const createServices = ({ serverUrl = getServerUrl() } = {}) => ({
   tokenStore,
   photoFiles,
   photoPicker,
+  pickLogo,
   documents,
   tabs,
   visibility,

@@ -4,6 +4,24 @@ import * as ImagePicker from 'expo-image-picker';
 
 const getAssetUris = (result) => result?.assets?.map((asset) => asset.uri) ?? [];
 
+/** Resolves with `{ uri, width, height }` of an upright copy that is never enlarged. */
+export const resizeImage = async (uri, longEdgePx, saveOptions) => {
+  const context = ImageManipulator.manipulate(uri);
+  // The decoded size has the EXIF orientation applied; the picker's reported size may not.
+  const original = await context.renderAsync();
+  const scale = longEdgePx / Math.max(original.width, original.height);
+  const size = {
+    width: Math.max(1, Math.round(original.width * scale)),
+    height: Math.max(1, Math.round(original.height * scale)),
+  };
+  const resized = scale < 1 ? await context.resize(size).renderAsync() : null;
+  try {
+    return await (resized ?? original).saveAsync(saveOptions);
+  } finally {
+    [resized, original, context].forEach((bitmapHolder) => bitmapHolder?.release());
+  }
+};
+
 export const photoPicker = {
   /** Resolves with false when camera access is denied. */
   requestCameraAccess: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
@@ -23,24 +41,6 @@ export const photoPicker = {
   /** What the picker returned after Android destroyed the app behind it. */
   getPendingUris: async () => getAssetUris(await ImagePicker.getPendingResultAsync()),
 
-  /** Resolves with `{ uri, width, height }` of an upright JPEG that is never enlarged. */
-  resizePhoto: async (uri) => {
-    const context = ImageManipulator.manipulate(uri);
-    // The decoded size has the EXIF orientation applied; the picker's reported size may not.
-    const original = await context.renderAsync();
-    const scale = PHOTO_LONG_EDGE_PX / Math.max(original.width, original.height);
-    const size = {
-      width: Math.max(1, Math.round(original.width * scale)),
-      height: Math.max(1, Math.round(original.height * scale)),
-    };
-    const resized = scale < 1 ? await context.resize(size).renderAsync() : null;
-    try {
-      return await (resized ?? original).saveAsync({
-        format: SaveFormat.JPEG,
-        compress: PHOTO_JPEG_QUALITY,
-      });
-    } finally {
-      [resized, original, context].forEach((bitmapHolder) => bitmapHolder?.release());
-    }
-  },
+  resizePhoto: (uri) =>
+    resizeImage(uri, PHOTO_LONG_EDGE_PX, { format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY }),
 };

@@ -6,12 +6,14 @@ import ScrollPage from '../../components/layout/ScrollPage.js';
 import { getAppVersion } from '../../config/appSettings.js';
 import { SIZES, SPACING } from '../../constants/theme.js';
 import AccountCard from './AccountCard.js';
+import DealershipCard from './DealershipCard.js';
 import ProfileCard from './ProfileCard.js';
 
 const SettingsScreen = () => (
   <ScreenFrame title="Settings">
     <ScrollPage maxWidth={SIZES.form}>
       <ProfileCard />
+      <DealershipCard />
       <AccountCard />
       <Text variant="caption" style={styles.version}>
         Keyrail version {getAppVersion()}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import Button from '../../components/buttons/Button.js';
+import CardGrid from '../../components/layout/CardGrid.js';
+import JoinRequestCard from './JoinRequestCard.js';
+import MileageCorrectionCard from './MileageCorrectionCard.js';
+import SignoffCard from './SignoffCard.js';
+
+// Each sign-off card requests its vehicle's photos, so a long queue is mounted in pages.
+const PAGE_SIZE = 12;
+
+const CARDS_BY_KIND = {
+  membership: JoinRequestCard,
+  prep_signoff: SignoffCard,
+  mileage_correction: MileageCorrectionCard,
+};
+
+const ApprovalList = ({ label, approvals, onReject }) => {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+
+  const renderCard = (approval) => {
+    const ApprovalCard = CARDS_BY_KIND[approval.kind];
+    return <ApprovalCard approval={approval} onReject={onReject} />;
+  };
+
+  return (
+    <>
+      <CardGrid label={label} items={approvals.slice(0, visibleCount)} renderItem={renderCard} />
+      {approvals.length > visibleCount && (
+        <Button
+          label="Show newer requests"
+          variant="outline"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ApprovalList;
