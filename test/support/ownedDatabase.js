@@ -22,5 +22,5 @@ export const createOwnedDatabase = async () => {
     await database.drop();
     await runMaintenanceQuery(`DROP ROLE ${roleName}`);
   };
-  return { url: url.href, drop };
+  return { name: database.name, url: url.href, drop };
 };

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { issueSession } from '../../server/src/services/sessions.js';
 import { createApiClient, readBody } from './apiClient.js';
 
 const DISPLAY_NAMES = {
@@ -11,9 +10,9 @@ const DISPLAY_NAMES = {
 
 export const createEmail = () => `${randomUUID()}@example.test`;
 
-/** A signed-in user: `{ id, email, token }` and the methods of createApiClient. Sends no mail. */
+/** A signed-in user: `{ id, email, token }` and the methods of createApiClient. */
 export const signIn = async (server, email = createEmail()) => {
-  const token = await issueSession(server.context, email);
+  const token = await server.createToken(email);
   const client = createApiClient(server.url, token);
   const { user } = await readBody(client.get('/me'));
   return { ...client, ...user, token };

@@ -1,4 +1,5 @@
 import { startSmtpInbox } from '../../dev/server/smtpInbox.js';
+import { issueSession } from '../../server/src/services/sessions.js';
 import { parseSettings } from '../../server/src/settings.js';
 import { startServer } from '../../server/src/startServer.js';
 import { createApiClient } from './apiClient.js';
@@ -51,6 +52,8 @@ export const startTestServer = async ({ environment = {}, services = {} } = {}) 
       clock,
       databaseUrl: settings.databaseUrl,
       anonymous: createApiClient(instance.url),
+      /** A bearer token for `email`. Sends no mail. */
+      createToken: (email) => issueSession(instance.context, email),
       /** Advances the clock by `durationMs`, and then runs every job once. */
       runJobsAfter: (durationMs) => {
         clock.advanceBy(durationMs);
