@@ -27,7 +27,7 @@ test('each tile and bar opens its cars', async ({ team, openDevice }) => {
 
   for (const [name, expectedRow] of [
     [/^1 Over target/, /AB12 CDE/],
-    [/^3\.0 Days to ready/, /SN68 KVO.*3\.0 days to ready/],
+    [/^3\.0 Median days to ready/, /SN68 KVO.*3\.0 days to ready/],
     [/^Week of .*median 3\.0 days, 1 car/, /SN68 KVO/],
     ['15–30 days in stock: 1 car', /AB12 CDE/],
     ['Unassigned: 4 to do', /AB12 CDE/],

@@ -1,6 +1,6 @@
 import { findTask, isTaskFinished } from '@keyrail/domain/tasks';
 import { capitalizeText } from '@keyrail/domain/text';
-import { formatRelativeDay } from '@keyrail/domain/time';
+import { formatRelativeDay, formatUkDateTime } from '@keyrail/domain/time';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { set } from 'date-fns/set';
@@ -11,6 +11,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatPlateText } from '../../utils/plateText.js';
+import Text from '../base/Text.js';
 import Button from '../buttons/Button.js';
 import Notice from '../feedback/Notice.js';
 import Chip from '../inputs/Chip.js';
@@ -83,6 +84,7 @@ const ReservationSheet = ({ vehicle, onClose }) => {
           style={styles.field}
         />
       </Row>
+      <Text variant="detail">{`Needed by ${formatUkDateTime(neededBy)}`}</Text>
       {neededBy < now && <Notice type="warning" message="That time has already passed." />}
       {isTaskFinished(findTask(vehicle, 'valet')) && (
         <SwitchRow

@@ -9,7 +9,6 @@ import { useMemberNames } from '../../hooks/useTeam.js';
 import { formatPlateText } from '../../utils/plateText.js';
 
 const MAX_LARGE_KEY_LENGTH = 4;
-const SHOULDER_RADIUS = 26;
 
 /** A dark tag while the key is in, and an amber outline with its holder's name while it is out. */
 const CabinetTag = ({ vehicle, onSelect }) => {
@@ -49,9 +48,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderColor: COLORS.charcoal,
-    borderRadius: RADII.md,
-    borderTopLeftRadius: SHOULDER_RADIUS,
-    borderTopRightRadius: SHOULDER_RADIUS,
+    borderRadius: RADII.lg,
   },
   outTag: { borderStyle: 'dashed', borderColor: COLORS.warning },
   ringHole: {

@@ -7,8 +7,8 @@ import Touchable from '../../components/base/Touchable.js';
 import { COLORS, RADII, SPACING } from '../../constants/theme.js';
 
 const PLOT_HEIGHT = 180;
-const LABEL_HEIGHT = 34;
-const MIN_COLUMN_WIDTH = 44;
+const LABEL_HEIGHT = 32;
+const MIN_COLUMN_WIDTH = 38;
 const BAR_GAP = SPACING.sm;
 /** Leaves room above the tallest bar for its value. */
 const HEADROOM_FACTOR = 1.12;
@@ -50,7 +50,7 @@ const ColumnChart = ({ columns, referenceValue }) => {
             maxValue={maxValue * HEADROOM_FACTOR}
             barWidth={columnWidth - BAR_GAP}
             spacing={BAR_GAP}
-            initialSpacing={BAR_GAP / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={RADII.sm}
             barBorderTopRightRadius={RADII.sm}
@@ -75,7 +75,7 @@ const ColumnChart = ({ columns, referenceValue }) => {
             onPress={onPress}
             style={styles.column}
           >
-            <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1}>
+            <Text variant="caption" maxFontSizeMultiplier={1} style={styles.label}>
               {label}
             </Text>
           </Touchable>
@@ -86,9 +86,14 @@ const ColumnChart = ({ columns, referenceValue }) => {
 };
 
 const styles = StyleSheet.create({
-  frame: { flexDirection: 'row', height: PLOT_HEIGHT + LABEL_HEIGHT, overflow: 'hidden' },
+  frame: {
+    flexDirection: 'row',
+    height: PLOT_HEIGHT + SPACING.md + LABEL_HEIGHT,
+    overflow: 'hidden',
+  },
   plot: { position: 'absolute', pointerEvents: 'none' },
   valueText: { paddingHorizontal: 2, backgroundColor: COLORS.surface },
+  label: { height: LABEL_HEIGHT, textAlign: 'center' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', borderRadius: RADII.sm },
 });
 

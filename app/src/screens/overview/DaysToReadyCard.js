@@ -16,7 +16,7 @@ const DaysToReadyCard = ({ overview, onOpenGroup, style }) => {
     const summary =
       readyCount > 0 ? `median ${valueText} days, ${formatCount(readyCount, 'car')}` : 'no cars';
     return {
-      label,
+      label: label.replace(' ', '\n'),
       value: medianDaysToReady ?? 0,
       valueText,
       color: medianDaysToReady > targetDays ? COLORS.primary : COLORS.slate,

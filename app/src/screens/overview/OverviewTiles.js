@@ -32,8 +32,8 @@ const OverviewTiles = ({ overview, onOpenGroup }) => {
       />
       <CountTile
         value={report?.medianDaysToReady?.toFixed(1) ?? '–'}
-        label="Days to ready"
-        detail={`Median · target ${targetDays}`}
+        label="Median days to ready"
+        detail={`${period.label} · target ${targetDays}`}
         onPress={() => onOpenGroup({ group: 'ready', weeks: period.value })}
         style={tileStyle}
       />

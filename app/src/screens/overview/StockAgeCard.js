@@ -13,7 +13,7 @@ const StockAgeCard = ({ overview: { vehicles, now }, onOpenGroup, style }) => {
   const buildColumn = ({ label, maxDays }, bandIndex) => {
     const vehicleCount = groups[bandIndex].length;
     return {
-      label,
+      label: `${label}\ndays`,
       value: vehicleCount,
       valueText: formatNumber(vehicleCount),
       color: maxDays > AGED_STOCK_DAYS ? COLORS.primary : COLORS.slate,
@@ -23,7 +23,7 @@ const StockAgeCard = ({ overview: { vehicles, now }, onOpenGroup, style }) => {
   };
 
   return (
-    <Card title="Cars by days in stock" style={style}>
+    <Card title="Stock age" style={style}>
       <ColumnChart columns={AGE_BANDS.map(buildColumn)} />
     </Card>
   );
