@@ -9,3 +9,24 @@ body {
   outline-offset: -2px;
   box-shadow: inset 0 0 0 4px #ffffff;
 }
+
+/* Glyph.web.js. Until its font loads, a ligature is a whole word, which wraps out of view. */
+[data-ligature] {
+  display: flex;
+  flex-wrap: wrap;
+  width: 1.25em;
+  height: 1em;
+  overflow: hidden;
+  font: 400 1em/1 'Material Icons';
+  font-feature-settings: 'liga';
+  pointer-events: none;
+}
+
+[data-ligature]::before {
+  content: '';
+  height: 1em;
+}
+
+[data-ligature]::after {
+  content: attr(data-ligature);
+}

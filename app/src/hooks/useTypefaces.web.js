@@ -5,6 +5,7 @@ import boldLatin from '@fontsource/inter/files/inter-latin-700-normal.woff2';
 import regularExtended from '@fontsource/inter/files/inter-latin-ext-400-normal.woff2';
 import semiboldExtended from '@fontsource/inter/files/inter-latin-ext-600-normal.woff2';
 import boldExtended from '@fontsource/inter/files/inter-latin-ext-700-normal.woff2';
+import icons from '@fontsource/material-icons/files/material-icons-icons-400-normal.woff2';
 import { Asset } from 'expo-asset';
 import { useInsertionEffect } from 'react';
 
@@ -19,6 +20,7 @@ const FONT_FILES = [
   { family: 'Inter', weight: '400', asset: regularLatin },
   { family: 'Inter', weight: '600', asset: semiboldLatin },
   { family: 'Inter', weight: '700', asset: boldLatin },
+  { family: 'Material Icons', weight: '400', asset: icons },
 ];
 
 const registerFontFile = ({ family, weight, unicodeRange, asset }) => {

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { COLORS, PAINT_COLORS } from '../../constants/theme.js';
+import { Path, Svg } from '../base/svgElements';
 
 const BODY_PATH =
   'M6 38V29Q6 25 9 23L17 12Q19.5 8.5 24 8Q45 5.5 64 7.5Q69 8 73 11L87 21Q102 22.5 110 26' +
