@@ -42,6 +42,8 @@ test('prep staff remove their own photo in the viewer, and no other', async ({
 
 test('a swipe in the viewer shows the next photo', async ({ team, openDevice }) => {
   const { page, viewer } = await openViewer(team, openDevice);
+  // The next photo is mounted once the gesture code has loaded.
+  await expect(viewer.getByRole('img', { name: 'Photo 2 of 2' })).toBeAttached();
 
   await page.mouse.move(320, SWIPE_Y);
   await page.mouse.down();

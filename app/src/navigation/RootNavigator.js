@@ -1,16 +1,18 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { Suspense } from 'react';
 
+import AuthLayout from '../components/layout/AuthLayout.js';
 import { ROUTES } from '../constants/routes.js';
 import { COLORS } from '../constants/theme.js';
 import { useBreakpoint } from '../hooks/useBreakpoint.js';
 import { useSessionStatus } from '../hooks/useSession.js';
 import LaunchScreen from '../screens/common/LaunchScreen.js';
+import ChunkBoundary from './chunks/ChunkBoundary.js';
+import ScreenPreloader from './chunks/ScreenPreloader.js';
 import DrawerNavigator from './DrawerNavigator.js';
 import { linking } from './linking.js';
-import { listScreens } from './screens.js';
+import { findScreen, listScreens } from './screens.js';
 import StackScreenLayout from './StackScreenLayout.js';
 
 const Stack = createNativeStackNavigator();
@@ -28,8 +30,12 @@ const renderScreen = ({ name, component, title }) => (
   <Stack.Screen key={name} name={name} component={component} options={{ title }} />
 );
 
-const renderSessionScreenLayout = ({ children }) => (
-  <Suspense fallback={<LaunchScreen />}>{children}</Suspense>
+const renderSessionFrame = (content) => <AuthLayout title="Keyrail">{content}</AuthLayout>;
+
+const renderSessionScreenLayout = ({ route, children }) => (
+  <ChunkBoundary chunk={findScreen(route.name).chunk} renderFrame={renderSessionFrame}>
+    {children}
+  </ChunkBoundary>
 );
 
 const renderStackScreenLayout = (layoutProps) => <StackScreenLayout {...layoutProps} />;
@@ -62,6 +68,7 @@ const RootNavigator = () => {
           </>
         )}
       </Stack.Navigator>
+      <ScreenPreloader />
     </NavigationContainer>
   );
 };

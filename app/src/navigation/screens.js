@@ -1,14 +1,12 @@
-import { lazy } from 'react';
-
 import { ROUTES } from '../constants/routes.js';
 import SignInScreen from '../screens/auth/SignInScreen.js';
 import CheckInScreen from '../screens/checkIn/CheckInScreen.js';
 import NotFoundScreen from '../screens/common/NotFoundScreen.js';
-import SettingsScreen from '../screens/settings/SettingsScreen.js';
 import MyTasksScreen from '../screens/myTasks/MyTasksScreen.js';
 import StockScreen from '../screens/stock/StockScreen.js';
 import UnsentChangesScreen from '../screens/unsent/UnsentChangesScreen.js';
 import VehicleScreen from '../screens/vehicle/VehicleScreen.js';
+import { OVERVIEW_CHUNK, SECONDARY_CHUNK, defineLazyScreen } from './chunks/screenChunks.js';
 
 /**
  * Every screen of the app. `placement` is one of:
@@ -16,6 +14,7 @@ import VehicleScreen from '../screens/vehicle/VehicleScreen.js';
  * - 'drawer': a top-level section, listed in the menu if it has an `icon`.
  * - 'stack': pushed above the drawer. The menu highlights its `section`.
  * A role that lacks a screen's `permission` gets no menu item and a not-allowed state.
+ * The screens for checking in, finding and preparing a car are not lazy: they need no download.
  */
 const SCREENS = [
   {
@@ -28,7 +27,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.welcome,
-    component: lazy(() => import('../screens/onboarding/WelcomeScreen.js')),
+    ...defineLazyScreen(SECONDARY_CHUNK, 'WelcomeScreen'),
     placement: 'session',
     statuses: ['noWorkspace'],
     path: 'welcome',
@@ -36,7 +35,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.waiting,
-    component: lazy(() => import('../screens/onboarding/WaitingScreen.js')),
+    ...defineLazyScreen(SECONDARY_CHUNK, 'WaitingScreen'),
     placement: 'session',
     statuses: ['pending'],
     path: 'waiting',
@@ -44,7 +43,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.rejected,
-    component: lazy(() => import('../screens/onboarding/RejectedScreen.js')),
+    ...defineLazyScreen(SECONDARY_CHUNK, 'RejectedScreen'),
     placement: 'session',
     statuses: ['rejected'],
     path: 'rejected',
@@ -52,7 +51,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.suspended,
-    component: lazy(() => import('../screens/onboarding/SuspendedScreen.js')),
+    ...defineLazyScreen(SECONDARY_CHUNK, 'SuspendedScreen'),
     placement: 'session',
     statuses: ['suspended'],
     path: 'suspended',
@@ -60,7 +59,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.join,
-    component: lazy(() => import('../screens/onboarding/JoinScreen.js')),
+    ...defineLazyScreen(SECONDARY_CHUNK, 'JoinScreen'),
     placement: 'session',
     statuses: ['noWorkspace', 'rejected'],
     path: 'join',
@@ -68,7 +67,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.workspaceSetup,
-    component: lazy(() => import('../screens/onboarding/WorkspaceSetupScreen.js')),
+    ...defineLazyScreen(SECONDARY_CHUNK, 'WorkspaceSetupScreen'),
     placement: 'session',
     statuses: ['noWorkspace', 'rejected'],
     path: 'set-up',
@@ -92,7 +91,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.approvals,
-    component: lazy(() => import('../screens/approvals/ApprovalsScreen.js')),
+    ...defineLazyScreen(SECONDARY_CHUNK, 'ApprovalsScreen'),
     placement: 'drawer',
     path: 'approvals',
     title: 'Approvals',
@@ -101,7 +100,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.keys,
-    component: lazy(() => import('../screens/keys/KeysScreen.js')),
+    ...defineLazyScreen(SECONDARY_CHUNK, 'KeysScreen'),
     placement: 'drawer',
     path: 'keys',
     title: 'Keys',
@@ -109,7 +108,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.overview,
-    component: lazy(() => import('../screens/overview/OverviewScreen.js')),
+    ...defineLazyScreen(OVERVIEW_CHUNK, 'OverviewScreen'),
     placement: 'drawer',
     path: 'overview',
     title: 'Overview',
@@ -118,7 +117,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.team,
-    component: lazy(() => import('../screens/team/TeamScreen.js')),
+    ...defineLazyScreen(SECONDARY_CHUNK, 'TeamScreen'),
     placement: 'drawer',
     path: 'team',
     title: 'Team',
@@ -127,7 +126,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.settings,
-    component: SettingsScreen,
+    ...defineLazyScreen(SECONDARY_CHUNK, 'SettingsScreen'),
     placement: 'drawer',
     path: 'settings',
     title: 'Settings',
@@ -150,7 +149,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.editVehicle,
-    component: lazy(() => import('../screens/editVehicle/EditVehicleScreen.js')),
+    ...defineLazyScreen(SECONDARY_CHUNK, 'EditVehicleScreen'),
     placement: 'stack',
     section: ROUTES.stock,
     path: 'stock/:vehicleId/edit',
@@ -168,7 +167,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.overviewVehicles,
-    component: lazy(() => import('../screens/overview/OverviewVehiclesScreen.js')),
+    ...defineLazyScreen(OVERVIEW_CHUNK, 'OverviewVehiclesScreen'),
     placement: 'stack',
     section: ROUTES.overview,
     path: 'overview/:group',
@@ -177,7 +176,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.dealership,
-    component: lazy(() => import('../screens/dealership/DealershipScreen.js')),
+    ...defineLazyScreen(SECONDARY_CHUNK, 'DealershipScreen'),
     placement: 'stack',
     section: ROUTES.settings,
     path: 'dealership',
@@ -186,7 +185,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.import,
-    component: lazy(() => import('../screens/import/ImportScreen.js')),
+    ...defineLazyScreen(SECONDARY_CHUNK, 'ImportScreen'),
     placement: 'stack',
     section: ROUTES.stock,
     path: 'import',

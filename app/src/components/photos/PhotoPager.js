@@ -1,35 +1,40 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 
 import { COLORS, SPACING } from '../../constants/theme.js';
+import { useChunk } from '../../hooks/useChunk.js';
 import {
   useLocalPhotoSource,
   usePhotoSource,
   useThumbnailSource,
 } from '../../hooks/useImageSource.js';
 import { useKeyDown } from '../../hooks/useKeyDown';
+import { createChunk } from '../../utils/chunk.js';
 import IconButton from '../buttons/IconButton.js';
 import AuthenticatedImage from '../images/AuthenticatedImage.js';
-import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
+import { formatPhotoPosition } from './photoKey.js';
 
-const MAX_SCALE = 3;
-const MOUNTED_PHOTO_COUNT = 3;
+// Keeps the gesture and animation libraries out of the main web bundle.
+const GALLERY_CHUNK = createChunk(() => import('./ZoomGallery.js'));
 const ARROW_KEY_OFFSETS = { ArrowLeft: -1, ArrowRight: 1 };
 
 /** The thumbnail shows until the full-size image has loaded over it. */
-const FullSizePhoto = ({ photo, label, containerSize }) => {
+const FullSizePhoto = ({ photo, label, style }) => {
   const thumbnailSource = useThumbnailSource(photo.id);
   const fullSizeSource = usePhotoSource(photo.id);
   const capturedSource = useLocalPhotoSource(photo.fileName);
 
   return (
-    <View style={fitContainer(photo.width / photo.height, containerSize)}>
-      <AuthenticatedImage source={thumbnailSource} style={StyleSheet.absoluteFill} />
+    <View style={style}>
+      <AuthenticatedImage
+        source={thumbnailSource}
+        contentFit="contain"
+        style={StyleSheet.absoluteFill}
+      />
       <AuthenticatedImage
         source={capturedSource ?? fullSizeSource}
         label={label}
+        contentFit="contain"
         allowDownscaling={false}
         style={StyleSheet.absoluteFill}
       />
@@ -37,14 +42,14 @@ const FullSizePhoto = ({ photo, label, containerSize }) => {
   );
 };
 
-/** Pages by swipe, arrow button or arrow key, and zooms by pinch or double tap. */
+/** Pages by arrow button or arrow key. Swipe and zoom follow once their chunk has loaded. */
 const PhotoPager = ({ photos, index, onIndexChange }) => {
   const galleryRef = useRef(null);
-  const [containerSize, setContainerSize] = useState({ width: 0, height: 0 });
+  const ZoomGallery = useChunk(GALLERY_CHUNK).chunkExports?.default;
 
   const moveBy = (offset) => {
     const nextIndex = (index + offset + photos.length) % photos.length;
-    galleryRef.current.setIndex(nextIndex);
+    galleryRef.current?.setIndex(nextIndex);
     onIndexChange(nextIndex);
   };
 
@@ -62,38 +67,39 @@ const PhotoPager = ({ photos, index, onIndexChange }) => {
     />
   );
 
-  // A Modal is a separate native root on Android, so it needs its own gesture root.
+  const renderPhoto = (photoIndex, style) => (
+    <FullSizePhoto
+      photo={photos[photoIndex]}
+      label={formatPhotoPosition(photoIndex, photos.length)}
+      style={style}
+    />
+  );
+
   return (
-    <GestureHandlerRootView onLayout={({ nativeEvent }) => setContainerSize(nativeEvent.layout)}>
-      <Gallery
-        ref={galleryRef}
-        data={photos}
-        initialIndex={index}
-        keyExtractor={getPhotoKey}
-        maxScale={MAX_SCALE}
-        windowSize={MOUNTED_PHOTO_COUNT}
-        gap={SPACING.md}
-        tapOnEdgeToItem={false}
-        onIndexChange={onIndexChange}
-        renderItem={(photo, photoIndex) => (
-          <FullSizePhoto
-            photo={photo}
-            label={formatPhotoPosition(photoIndex, photos.length)}
-            containerSize={containerSize}
-          />
-        )}
-      />
+    <View style={styles.fill}>
+      {ZoomGallery ? (
+        <ZoomGallery
+          ref={galleryRef}
+          photos={photos}
+          initialIndex={index}
+          renderPhoto={renderPhoto}
+          onIndexChange={onIndexChange}
+        />
+      ) : (
+        renderPhoto(index, styles.fill)
+      )}
       {photos.length > 1 && (
         <View style={[StyleSheet.absoluteFill, styles.arrows]}>
           {renderArrow('chevron-left', 'Previous photo', -1)}
           {renderArrow('chevron-right', 'Next photo', 1)}
         </View>
       )}
-    </GestureHandlerRootView>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   arrows: {
     flexDirection: 'row',
     alignItems: 'center',

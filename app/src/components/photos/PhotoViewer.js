@@ -1,5 +1,5 @@
-import { lazy, Suspense, useEffect, useState } from 'react';
-import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme.js';
@@ -9,10 +9,8 @@ import Row from '../layout/Row.js';
 import ToastHost from '../overlays/ToastHost.js';
 import PhotoCaption from './PhotoCaption.js';
 import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
+import PhotoPager from './PhotoPager.js';
 import RemovePhotoPrompt from './RemovePhotoPrompt.js';
-
-// Keeps the gesture and animation libraries out of the main web bundle.
-const PhotoPager = lazy(() => import('./PhotoPager.js'));
 
 /**
  * Shows `photos` full screen. `onRemove(photo)` adds the remove button, which is disabled for a
@@ -64,17 +62,13 @@ const PhotoViewer = ({ photos, initialIndex, onRemove, getRemovalDenialReason, o
             />
           )}
         </Row>
-        <Suspense
-          fallback={<ActivityIndicator aria-hidden color={COLORS.textOnDark} style={styles.fill} />}
-        >
-          {/* The key resets the pager's position after a photo is added or removed. */}
-          <PhotoPager
-            key={photos.length}
-            photos={photos}
-            index={index}
-            onIndexChange={setSelectedIndex}
-          />
-        </Suspense>
+        {/* The key resets the pager's position after a photo is added or removed. */}
+        <PhotoPager
+          key={photos.length}
+          photos={photos}
+          index={index}
+          onIndexChange={setSelectedIndex}
+        />
         <View style={styles.footer}>
           {isConfirmingRemoval ? (
             <RemovePhotoPrompt onConfirm={() => onRemove(photo)} onCancel={cancelRemoval} />
