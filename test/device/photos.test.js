@@ -36,6 +36,17 @@ test('a photo moves through queued, uploading and done, and never back', async (
   assert.deepEqual(states, ['queued', 'uploading', 'done']);
 });
 
+test('a photo is not counted twice while its upload is being confirmed', async () => {
+  const { device } = await startAdminDevice();
+  const { id } = await device.checkIn({}, 3);
+  const shownCounts = new Set();
+  device.store.subscribe(() => shownCounts.add(device.select(selectVehicle, id).photoCount));
+
+  await device.waitUntilSynced();
+
+  assert.deepEqual([...shownCounts], [3]);
+});
+
 test('photos upload two at a time', async () => {
   const { device } = await startAdminDevice();
   const vehicle = await device.checkIn({}, 5);

@@ -43,12 +43,12 @@ export const createPoller = (context) => {
   const pollFeed = async ({ wait, isIdle, controller }) => {
     const isLarge = expectsFullPage || selectStock(store.getState()).cursor === null;
     const timeout = isLarge ? timing.fullPageTimeout : timing.pollTimeout;
+    isReplaying &&= listSentEntries(store.getState()).length > 0;
     const startTime = performance.now();
     const page = await readPage({ wait, timeout, signal: controller.signal });
     isCaughtUp = !page.more;
     expectsFullPage = page.more;
     if (page.more || session.isProfileStale()) return 0;
-    isReplaying &&= hasChanges(page);
     if (isReplaying) return timing.replayPollInterval;
     if (isIdle && wait === 0) return getIdleDelay(timing.unheldPollInterval);
     // A server that is shutting down answers held polls at once, which must not become a busy loop.
