@@ -41,10 +41,18 @@ export const createDeployment = async ({ createEmptyDatabase = createTestDatabas
     return {
       ...serverProcess,
       anonymous,
+      inbox,
       /** Lets this process use the write path on the server's database. */
       context: { database, clock: createTestClock() },
       createToken: (email, headers = {}) => signInByEmail({ anonymous, inbox }, email, headers),
     };
+  };
+
+  /** A process runs every job as it starts, and a graceful stop waits for those runs. */
+  const runJobs = async () => {
+    const server = await startServer();
+    await readBody(server.anonymous.get('/health'));
+    await server.kill('SIGTERM');
   };
 
   const stop = async () => {
@@ -53,5 +61,5 @@ export const createDeployment = async ({ createEmptyDatabase = createTestDatabas
     await drop();
   };
 
-  return { databaseName, inbox, query: database.system.query, startServer, stop };
+  return { databaseName, inbox, query: database.system.query, startServer, runJobs, stop };
 };
