@@ -113,7 +113,7 @@ describe('Team', () => {
     await pressButton(/Prep One/);
     await pressButton('Suspend');
 
-    expect(screen.getByText('They still have 1 key: 14.')).toBeOnTheScreen();
+    expect(screen.getByText('They still have key 14.')).toBeOnTheScreen();
   });
 
   test('Share opens the share sheet with the address and the invite code', async () => {

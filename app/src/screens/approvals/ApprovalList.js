@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import Button from '../../components/buttons/Button.js';
-import CardGrid from '../../components/layout/CardGrid.js';
 import JoinRequestCard from './JoinRequestCard.js';
 import MileageCorrectionCard from './MileageCorrectionCard.js';
 import SignoffCard from './SignoffCard.js';
@@ -15,17 +14,17 @@ const CARDS_BY_KIND = {
   mileage_correction: MileageCorrectionCard,
 };
 
-const ApprovalList = ({ label, approvals, onReject }) => {
+const ApprovalList = ({ approvals, onReject }) => {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   const renderCard = (approval) => {
     const ApprovalCard = CARDS_BY_KIND[approval.kind];
-    return <ApprovalCard approval={approval} onReject={onReject} />;
+    return <ApprovalCard key={approval.id} approval={approval} onReject={onReject} />;
   };
 
   return (
     <>
-      <CardGrid label={label} items={approvals.slice(0, visibleCount)} renderItem={renderCard} />
+      {approvals.slice(0, visibleCount).map(renderCard)}
       {approvals.length > visibleCount && (
         <Button
           label="Show newer requests"

@@ -57,14 +57,13 @@ const ApprovalsScreen = () => {
           style={styles.tabs}
         />
       </View>
-      <ScrollPage key={tab}>
+      <ScrollPage key={tab} maxWidth={SIZES.form}>
         <ConnectionNotice message="Approvals need a connection. You can decide when you’re back online." />
         {tab === 'people' && !canManagePeople && (
           <Notice icon="lock-outline" message="Only admins can approve or reject people." />
         )}
         {approvals.length > 0 && (
           <ApprovalList
-            label={TAB_LABELS[tab]}
             approvals={approvals}
             onReject={(approval) => setRejection({ approval, visible: true })}
           />
@@ -92,7 +91,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.surface,
   },
-  tabs: { width: '100%', maxWidth: SIZES.dialog },
+  tabs: { width: '100%', maxWidth: SIZES.form },
 });
 
 export default ApprovalsScreen;

@@ -42,6 +42,14 @@ const RejectionDialog = ({ approval, visible, onClose }) => {
       ) : (
         <FormErrorNotice action={decision} />
       )}
+      {approval.kind === 'prep_signoff' && (
+        <TaskTypesField
+          label="Tasks to reopen"
+          hint="Any that you pick go back to “To do”."
+          value={reopenTasks}
+          onChange={setReopenTasks}
+        />
+      )}
       <TextField
         multiline
         autoFocus
@@ -51,14 +59,6 @@ const RejectionDialog = ({ approval, visible, onClose }) => {
         error={decision.fieldErrors.reason}
         onChangeText={handleReasonChange}
       />
-      {approval.kind === 'prep_signoff' && (
-        <TaskTypesField
-          label="Tasks to reopen"
-          hint="Any that you pick go back to “To do”."
-          value={reopenTasks}
-          onChange={setReopenTasks}
-        />
-      )}
     </ConfirmDialog>
   );
 };

@@ -4,6 +4,7 @@ import { formatPlateText } from '../../utils/plateText.js';
 
 const TEXT_BUILDERS = {
   membership: ({ target: { displayName } }) => ({
+    name: `Request from ${displayName}`,
     approved: `${displayName} has joined the team`,
     rejected: `Request from ${displayName} rejected`,
     rejectionTitle: `Reject ${displayName}?`,
@@ -11,6 +12,7 @@ const TEXT_BUILDERS = {
     reasonHint: 'They’ll see this, and can ask again.',
   }),
   prep_signoff: ({ target }) => ({
+    name: `Sign-off for ${formatPlateText(target)}`,
     approved: `${formatPlateText(target)} is signed off`,
     rejected: `${formatPlateText(target)} is back with the prep team`,
     rejectionTitle: `Reject sign-off for ${formatPlateText(target)}?`,
@@ -18,6 +20,7 @@ const TEXT_BUILDERS = {
     reasonHint: 'The team will see this on the car.',
   }),
   mileage_correction: ({ target, mileage }) => ({
+    name: `Mileage correction for ${formatPlateText(target)}`,
     approved: `${formatPlateText(target)} now shows ${formatMileage(mileage)}`,
     rejected: `${formatPlateText(target)} stays at ${formatMileage(target.mileage)}`,
     rejectionTitle: `Reject the correction to ${formatPlateText(target)}?`,

@@ -44,7 +44,8 @@ export const useDealershipForm = () => {
     const data = parseInput(workspaceUpdateSchema, fields);
     if (logo !== undefined) await saveLogo(logo);
     await request({ method: 'patch', url: '/workspace', data });
-    setEdits({});
+    // Keeps the edits if the user changed a field while the request was in flight.
+    setEdits((currentEdits) => (currentEdits === edits ? {} : currentEdits));
     showToast('Dealership settings saved');
   };
   const save = useAction(saveEdits, { onError: showErrorToast });

@@ -10,7 +10,7 @@ const SuspendedScreen = () => {
       icon="lock-outline"
       tone="rose"
       title="Access suspended"
-      subtitle={`An admin at ${workspace.name} has paused your access, so its stock is no longer on this device.`}
+      subtitle={`An admin at ${workspace.name} has paused your access to its stock.`}
     >
       <Notice
         type="neutral"

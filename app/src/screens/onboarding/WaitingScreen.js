@@ -22,7 +22,7 @@ const WaitingScreen = () => {
       <Notice
         type="neutral"
         icon="sync"
-        message="The stock board will open here by itself, as soon as an admin lets you in."
+        message="The stock board opens by itself when an admin lets you in."
       />
       <Button label="Withdraw request" variant="outline" onPress={() => setIsConfirming(true)} />
       <ConfirmDialog

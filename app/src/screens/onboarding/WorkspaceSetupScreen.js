@@ -21,10 +21,7 @@ const WorkspaceSetupScreen = () => {
   const submitForm = () => setup.run({ name, displayName, logo });
 
   return (
-    <OnboardingLayout
-      title="Set up your dealership"
-      subtitle="You’ll be its admin, and can invite your team next."
-    >
+    <OnboardingLayout title="Set up your dealership" subtitle="You’ll be its first admin.">
       <TextField
         label="Dealership name"
         placeholder="The name over the door"

@@ -30,7 +30,7 @@ const SuspensionWarning = ({ member }) => {
         <Notice
           type="warning"
           icon="vpn-key"
-          message={`They still have ${formatCount(heldKeyNumbers.length, 'key')}: ${heldKeyNumbers.join(', ')}.`}
+          message={`They still have ${heldKeyNumbers.length === 1 ? 'key' : 'keys'} ${heldKeyNumbers.join(', ')}.`}
         />
       )}
     </>
