@@ -5,10 +5,12 @@ import Icon from '../../components/base/Icon.js';
 import Text from '../../components/base/Text.js';
 import Touchable from '../../components/base/Touchable.js';
 import Row from '../../components/layout/Row.js';
+import DueBadge from '../../components/reservation/DueBadge.js';
 import KeyTag from '../../components/vehicle/KeyTag.js';
 import NumberPlate from '../../components/vehicle/NumberPlate.js';
 import VehicleThumbnail from '../../components/vehicle/VehicleThumbnail.js';
 import { COLORS, RADII, SPACING } from '../../constants/theme.js';
+import { useNow } from '../../hooks/useNow.js';
 import { useOpenVehicle } from '../../hooks/useOpenVehicle.js';
 import { useMemberNames } from '../../hooks/useTeam.js';
 
@@ -16,6 +18,7 @@ import { useMemberNames } from '../../hooks/useTeam.js';
 const VehicleLink = ({ vehicle }) => {
   const openVehicle = useOpenVehicle();
   const getMemberName = useMemberNames();
+  const now = useNow();
   const { id, keyNumber, keyHolderId, location } = vehicle;
 
   return (
@@ -25,6 +28,7 @@ const VehicleLink = ({ vehicle }) => {
         <Row wrap>
           <NumberPlate vehicle={vehicle} />
           <KeyTag keyNumber={keyNumber} holderName={keyHolderId && getMemberName(keyHolderId)} />
+          <DueBadge vehicle={vehicle} now={now} />
         </Row>
         <Text variant="label" color={COLORS.text} numberOfLines={2}>
           {joinCaption([formatMakeAndModel(vehicle) || 'Make not recorded', location])}
