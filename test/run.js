@@ -17,6 +17,7 @@ const COMMANDS = [
   `node --test --test-concurrency=2 --test-reporter=spec ${nodeTestFiles.join(' ')}`,
   'npm run test:native',
   'npm run build',
+  'node dev/buildWeb.js',
   'npx playwright test',
 ];
 

@@ -17,7 +17,8 @@ const { count: fileCount, warnings } = await generateSW({
   swDest: join(OUTPUT_DIRECTORY, 'sw.js'),
   globDirectory: OUTPUT_DIRECTORY,
   globPatterns: ['**/*'],
-  globIgnores: ['metadata.json'],
+  // Sentry is large, is loaded only with a DSN, and can send nothing offline.
+  globIgnores: ['metadata.json', '**/sentry-*.js'],
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
   maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
   navigateFallback: '/index.html',

@@ -23,7 +23,7 @@ const isKeyOverdue = ({ keyTakenAt }, now) =>
 const createKeyMissingAlert = (vehicle, members, now) =>
   createAlert('key_missing', {
     headline: 'No key number',
-    detail: `Checked in ${formatAge(vehicle.createdAt, now)} ago. Add its key number.`,
+    detail: `Checked in ${formatAge(vehicle.createdAt, now)} ago`,
     vehicle,
     recipientIds: members.map(({ id }) => id),
   });
@@ -31,7 +31,7 @@ const createKeyMissingAlert = (vehicle, members, now) =>
 const createKeyOverdueAlert = (vehicle, now) =>
   createAlert('key_overdue', {
     headline: `You still have key ${vehicle.keyNumber}`,
-    detail: `Out for ${formatAge(vehicle.keyTakenAt, now)}. Return it when you’ve finished.`,
+    detail: `Out for ${formatAge(vehicle.keyTakenAt, now)}`,
     vehicle,
     // A loan of a key is identified by its start time.
     subjectId: vehicle.keyTakenAt,

@@ -108,11 +108,7 @@ test('a withdrawn sign-off alerts nobody', () => {
 
 test('the key reminder goes to everyone, whoever checked the car in included', () => {
   assert.deepEqual(summarizeAlerts(listReminders(buildVehicle())), [
-    [
-      'No key number: AB12CDE',
-      'Checked in 5 hours ago. Add its key number.',
-      ['admin', 'manager', 'sales', 'prep'],
-    ],
+    ['No key number: AB12CDE', 'Checked in 5 hours ago', ['admin', 'manager', 'sales', 'prep']],
   ]);
 });
 

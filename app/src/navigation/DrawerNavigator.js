@@ -1,7 +1,9 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { Platform, StyleSheet } from 'react-native';
 
+import FirstRunOffers from '../components/alerts/FirstRunOffers.js';
 import { COLORS, SIZES } from '../constants/theme.js';
+import { useBannerTaps } from '../hooks/useBannerTaps.js';
 import { useBreakpoint } from '../hooks/useBreakpoint.js';
 import { useDraftReminder } from '../hooks/useDraftReminder.js';
 import DrawerContent from './DrawerContent.js';
@@ -20,24 +22,28 @@ const renderDrawerScreenLayout = (layoutProps) => <DrawerScreenLayout {...layout
 const DrawerNavigator = () => {
   const { isDesk } = useBreakpoint();
   useDraftReminder();
+  useBannerTaps();
 
   return (
-    <Drawer.Navigator
-      backBehavior={BACK_BEHAVIOR}
-      drawerContent={renderDrawerContent}
-      screenLayout={renderDrawerScreenLayout}
-      screenOptions={{
-        headerShown: false,
-        drawerType: isDesk ? 'permanent' : 'front',
-        drawerStyle: [styles.drawer, { width: isDesk ? SIZES.drawer : SIZES.slidingDrawer }],
-        overlayColor: COLORS.backdrop,
-        overlayAccessibilityLabel: 'Close menu',
-      }}
-    >
-      {listScreens('drawer').map(({ name, component }) => (
-        <Drawer.Screen key={name} name={name} component={component} />
-      ))}
-    </Drawer.Navigator>
+    <>
+      <Drawer.Navigator
+        backBehavior={BACK_BEHAVIOR}
+        drawerContent={renderDrawerContent}
+        screenLayout={renderDrawerScreenLayout}
+        screenOptions={{
+          headerShown: false,
+          drawerType: isDesk ? 'permanent' : 'front',
+          drawerStyle: [styles.drawer, { width: isDesk ? SIZES.drawer : SIZES.slidingDrawer }],
+          overlayColor: COLORS.backdrop,
+          overlayAccessibilityLabel: 'Close menu',
+        }}
+      >
+        {listScreens('drawer').map(({ name, component }) => (
+          <Drawer.Screen key={name} name={name} component={component} />
+        ))}
+      </Drawer.Navigator>
+      <FirstRunOffers />
+    </>
   );
 };
 

@@ -6,7 +6,9 @@ import AuthLayout from '../components/layout/AuthLayout.js';
 import { ROUTES } from '../constants/routes.js';
 import { COLORS } from '../constants/theme.js';
 import { useBreakpoint } from '../hooks/useBreakpoint.js';
+import { useCrashReportUser } from '../hooks/useCrashReportUser.js';
 import { useSessionStatus } from '../hooks/useSession.js';
+import LockScreen from '../screens/auth/LockScreen.js';
 import LaunchScreen from '../screens/common/LaunchScreen.js';
 import ChunkBoundary from './chunks/ChunkBoundary.js';
 import ScreenPreloader from './chunks/ScreenPreloader.js';
@@ -44,6 +46,9 @@ const renderStackScreenLayout = (layoutProps) => <StackScreenLayout {...layoutPr
 const RootNavigator = () => {
   const status = useSessionStatus();
   const { isDesk } = useBreakpoint();
+  useCrashReportUser();
+  if (status === 'locked') return <LockScreen />;
+
   const isActive = status === 'active';
   const sessionScreens = listScreens('session').filter(({ statuses }) => statuses.includes(status));
   if (!isActive && sessionScreens.length === 0) return <LaunchScreen />;

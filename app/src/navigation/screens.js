@@ -194,6 +194,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.inbox,
+    ...defineLazyScreen(SECONDARY_CHUNK, 'InboxScreen'),
     placement: 'stack',
     path: 'inbox',
     title: 'Inbox',

@@ -12,6 +12,10 @@ export class NetworkError extends Error {
   }
 }
 
+/** True for a refusal or a missing answer, as opposed to a fault in the app. */
+export const isRequestError = (error) =>
+  error instanceof NetworkError || error instanceof KeyrailError;
+
 const hasContentType = (response, type) => String(response.headers['content-type']).includes(type);
 
 const isApiSuccess = (response) => {

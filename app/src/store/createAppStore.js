@@ -2,7 +2,9 @@ import { combineSlices, configureStore, createListenerMiddleware } from '@reduxj
 
 import { sessionEnded } from './actions.js';
 import { detailsSlice } from './detailsSlice.js';
+import { deviceSlice } from './deviceSlice.js';
 import { draftSlice } from './draftSlice.js';
+import { inboxSlice } from './inboxSlice.js';
 import { outboxSlice } from './outboxSlice.js';
 import { sessionSlice } from './sessionSlice.js';
 import { stockSlice } from './stockSlice.js';
@@ -13,6 +15,8 @@ const combinedReducer = combineSlices(
   detailsSlice,
   outboxSlice,
   draftSlice,
+  inboxSlice,
+  deviceSlice,
 );
 
 export const createAppStore = () =>

@@ -1,6 +1,4 @@
-import { KeyrailError } from '@keyrail/domain/errors';
-
-import { NetworkError } from '../services/apiClient.js';
+import { isRequestError } from '../services/apiClient.js';
 import { selectUnsentCount } from '../store/outboxSelectors.js';
 import { entriesStored } from '../store/outboxSlice.js';
 import {
@@ -57,7 +55,7 @@ export const createPoller = (context) => {
   };
 
   const handleFailure = (error) => {
-    if (!(error instanceof NetworkError || error instanceof KeyrailError)) throw error;
+    if (!isRequestError(error)) throw error;
     if (error.status === 403) session.markProfileStale();
     else markOffline();
     isCaughtUp = false;

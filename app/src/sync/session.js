@@ -20,7 +20,8 @@ export const createSession = ({ services, store, cache, outbox, drafts, stopSign
   let requester = null;
   let isProfileStale = true;
 
-  const clearStockCopies = () => Promise.all([cache.clearCache(), services.clearImageCache()]);
+  const clearStockCopies = () =>
+    Promise.all([cache.clearCache(), services.clearImageCache(), services.clearAlerts()]);
 
   /** Ends the session in this tab only. */
   const closeSession = (nextState) => {

@@ -1,10 +1,5 @@
+import { redactText } from '@keyrail/domain/text';
 import pino from 'pino';
-
-// E-mail addresses contain "@". Marks, VINs, codes and tokens contain digits.
-const SENSITIVE_CHARACTER = /[\d@]/;
-
-const redactMessage = (message) =>
-  message.replace(/\S+/g, (word) => (SENSITIVE_CHARACTER.test(word) ? '[redacted]' : word));
 
 const listStackFrames = (stack = '') => stack.match(/(?<=^ {4}at ).*/gm) ?? [];
 
@@ -12,7 +7,7 @@ const listStackFrames = (stack = '') => stack.match(/(?<=^ {4}at ).*/gm) ?? [];
 const serializeError = (error) => ({
   name: error.name,
   code: error.code,
-  message: redactMessage(String(error.message)),
+  message: redactText(String(error.message)),
   stack: listStackFrames(error.stack),
   cause: error.cause ? serializeError(error.cause) : undefined,
 });

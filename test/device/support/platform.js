@@ -92,6 +92,7 @@ export const createPlatform = () => {
       createId: randomUUID,
       getDeviceTime: Date.now,
       clearImageCache: async () => {},
+      clearAlerts: async () => {},
     };
 
     const kill = () => {

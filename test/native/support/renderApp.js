@@ -5,6 +5,7 @@ import { Dimensions, Linking } from 'react-native';
 
 import App from '../../../app/src/App.js';
 import ToastHost from '../../../app/src/components/overlays/ToastHost.js';
+import AlertsProvider from '../../../app/src/context/AlertsProvider.js';
 import SyncProvider from '../../../app/src/context/SyncProvider.js';
 import { useIsStockLoaded } from '../../../app/src/hooks/useVehicles.js';
 import { createServices } from '../../../app/src/services/createServices.js';
@@ -63,7 +64,9 @@ export const renderScreen = async (component, { params, ...options } = {}) => {
 
   await renderAsync(
     <SyncProvider services={services}>
-      <SingleScreenNavigator component={component} params={params} onReady={onReady} />
+      <AlertsProvider>
+        <SingleScreenNavigator component={component} params={params} onReady={onReady} />
+      </AlertsProvider>
       <ToastHost />
     </SyncProvider>,
   );

@@ -24,6 +24,28 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('./notificationCenter.js').expoNotifications,
+);
+
+jest.mock('expo-local-authentication', () => ({
+  AuthenticationType: { FINGERPRINT: 1, FACIAL_RECOGNITION: 2 },
+  isEnrolledAsync: jest.fn(async () => false),
+  supportedAuthenticationTypesAsync: async () => [1],
+  authenticateAsync: jest.fn(),
+}));
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskStatus: { Restricted: 1, Available: 2 },
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  getStatusAsync: jest.fn(async () => 1),
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
+
 jest.mock('expo-secure-store', () => {
   const values = new Map();
   return {

@@ -1,4 +1,4 @@
-import { Platform, Pressable, Switch } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
 
 import { COLORS } from '../../constants/theme.js';
 import ListRow from '../display/ListRow.js';
@@ -34,6 +34,7 @@ const SwitchRow = ({
       <ListRow
         title={title}
         subtitle={disabledReason || subtitle}
+        disabled={isDisabled}
         trailing={
           <Switch
             aria-label={title}
@@ -42,6 +43,7 @@ const SwitchRow = ({
             disabled={isDisabled}
             trackColor={TRACK_COLORS}
             thumbColor={COLORS.surface}
+            style={isDisabled && styles.disabled}
             {...WEB_PROPS}
           />
         }
@@ -50,5 +52,10 @@ const SwitchRow = ({
     </Pressable>
   );
 };
+
+const styles = StyleSheet.create({
+  // iOS dims a disabled switch itself.
+  disabled: { opacity: Platform.select({ ios: 1, default: 0.45 }) },
+});
 
 export default SwitchRow;

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme.js';
 import { useBreakpoint } from '../../hooks/useBreakpoint.js';
+import InboxButton from '../alerts/InboxButton.js';
 import Text from '../base/Text.js';
 import IconButton from '../buttons/IconButton.js';
 
@@ -16,10 +17,13 @@ const LEADING_BUTTONS = {
 /** Red on a phone or tablet, and white beside the permanent drawer. */
 const ScreenHeader = ({ title, leading = 'menu', onBack, logo, titleAccessory, actions }) => {
   const navigation = useNavigation();
-  const { isDesk } = useBreakpoint();
+  const { isPhone, isDesk } = useBreakpoint();
   const insets = useSafeAreaInsets();
   const isTopLevel = leading === 'menu';
   const hasLeadingButton = !(isTopLevel && isDesk);
+  // Beside a logo, a pill and the bell, a phone has room for only about 18 characters a line.
+  const isCompact = isPhone && Boolean(logo);
+  const redTitleVariant = isCompact ? 'section' : 'subheading';
 
   const handleLeadingPress = () => {
     if (isTopLevel) navigation.dispatch(DrawerActions.openDrawer());
@@ -46,10 +50,10 @@ const ScreenHeader = ({ title, leading = 'menu', onBack, logo, titleAccessory, a
         <View style={styles.titleGroup}>
           {logo}
           <Text
-            variant={isDesk ? 'title' : 'subheading'}
+            variant={isDesk ? 'title' : redTitleVariant}
             color={isDesk ? COLORS.text : COLORS.textOnDark}
             headingLevel={1}
-            numberOfLines={1}
+            numberOfLines={isCompact ? 2 : 1}
             maxFontSizeMultiplier={1.4}
             style={isDesk ? styles.deskTitle : styles.title}
           >
@@ -58,6 +62,7 @@ const ScreenHeader = ({ title, leading = 'menu', onBack, logo, titleAccessory, a
           {titleAccessory}
         </View>
         {actions}
+        {isTopLevel && <InboxButton variant={isDesk ? 'plain' : 'onDark'} />}
       </View>
     </View>
   );

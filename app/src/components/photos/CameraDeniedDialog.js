@@ -1,14 +1,8 @@
-import { Linking, Platform } from 'react-native';
-
 import { COLORS } from '../../constants/theme.js';
-import { showErrorToast } from '../../utils/toast.js';
+import { CAN_OPEN_SETTINGS, openSettings } from '../../utils/systemSettings.js';
 import Text from '../base/Text.js';
 import Button from '../buttons/Button.js';
 import Sheet from '../overlays/Sheet.js';
-
-const CAN_OPEN_SETTINGS = Platform.OS !== 'web';
-
-const openSettings = () => Linking.openSettings().catch(showErrorToast);
 
 const CameraDeniedDialog = ({ onPickPhotos, onClose }) => {
   const handleOpenSettings = () => {

@@ -10,5 +10,6 @@ export { default as SuspendedScreen } from '../../screens/onboarding/SuspendedSc
 export { default as WaitingScreen } from '../../screens/onboarding/WaitingScreen.js';
 export { default as WelcomeScreen } from '../../screens/onboarding/WelcomeScreen.js';
 export { default as WorkspaceSetupScreen } from '../../screens/onboarding/WorkspaceSetupScreen.js';
+export { default as InboxScreen } from '../../screens/inbox/InboxScreen.js';
 export { default as SettingsScreen } from '../../screens/settings/SettingsScreen.js';
 export { default as TeamScreen } from '../../screens/team/TeamScreen.js';

@@ -6,9 +6,10 @@ import { SignInExtrasContext } from '../../context/SignInExtrasContext.js';
 import { useSession } from '../../hooks/useSession.js';
 import CodeForm from './CodeForm.js';
 import EmailForm from './EmailForm.js';
+import UnlockButton from './UnlockButton.js';
 
 const SignInScreen = () => {
-  const { hasExpired } = useSession();
+  const { hasExpired, canUnlock } = useSession();
   const extras = useContext(SignInExtrasContext);
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -33,6 +34,7 @@ const SignInScreen = () => {
         <Notice message="You’ve been signed out. Sign in again, and any unsent work will be sent." />
       )}
       <EmailForm initialEmail={email} onCodeSent={handleCodeSent} />
+      {canUnlock && <UnlockButton />}
       {extras}
     </AuthLayout>
   );

@@ -9,7 +9,7 @@ const SPLASH = Platform.select({
   default: { backgroundColor: COLORS.primary, markSize: 192 },
 });
 
-/** Shown while the stored session is read, and behind the biometric prompt. */
+/** Shown while the stored session is read. */
 const LaunchScreen = () => (
   <View accessible role="progressbar" aria-label="Opening Keyrail" style={styles.screen}>
     <BrandMark size={SPLASH.markSize} />

@@ -7,13 +7,17 @@ import { getAppVersion } from '../../config/appSettings.js';
 import { SIZES, SPACING } from '../../constants/theme.js';
 import AccountCard from './AccountCard.js';
 import DealershipCard from './DealershipCard.js';
+import NotificationsCard from './NotificationsCard.js';
 import ProfileCard from './ProfileCard.js';
+import SecurityCard from './SecurityCard.js';
 
 const SettingsScreen = () => (
   <ScreenFrame title="Settings">
     <ScrollPage maxWidth={SIZES.form}>
       <ProfileCard />
       <DealershipCard />
+      <NotificationsCard />
+      <SecurityCard />
       <AccountCard />
       <Text variant="caption" style={styles.version}>
         Keyrail version {getAppVersion()}
