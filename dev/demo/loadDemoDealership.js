@@ -10,6 +10,14 @@ const markOldAlertsRead = ({ database, clock }, workspace) =>
     [clock.now(), workspace.id],
   );
 
+/** The reminder job also runs during the replay, when it sees cars as they were weeks ago. */
+const resetReminders = ({ database }, workspace) =>
+  database.system.query(
+    `WITH deleted AS (DELETE FROM notifications WHERE workspace_id = $1 AND topic = 'key_reminders')
+     DELETE FROM reminders WHERE vehicle_id IN (SELECT id FROM vehicles WHERE workspace_id = $1)`,
+    [workspace.id],
+  );
+
 /**
  * Loads the demo dealership into a running server, dated from the server's clock.
  *
@@ -20,5 +28,6 @@ export const loadDemoDealership = async (server) => {
   const team = await loadTeam(server);
   await loadStock(server.context, team);
   await markOldAlertsRead(server.context, team.workspace);
+  await resetReminders(server.context, team.workspace);
   return team;
 };

@@ -206,7 +206,7 @@ const SCREENS = [
     path: 'unsent',
     title: 'Unsent changes',
   },
-].filter((screen) => screen.component);
+];
 
 export const listScreens = (placement) =>
   SCREENS.filter((screen) => screen.placement === placement);

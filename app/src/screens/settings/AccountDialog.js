@@ -1,5 +1,6 @@
 import { formatCount } from '@keyrail/domain/formatting';
 
+import FormErrorNotice from '../../components/feedback/FormErrorNotice.js';
 import Notice from '../../components/feedback/Notice.js';
 import ConfirmDialog from '../../components/overlays/ConfirmDialog.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -46,7 +47,7 @@ const AccountDialog = ({ actionName, onClose }) => {
           message={unsentWarning}
         />
       )}
-      {action.error && <Notice type="error" message={action.error.message} />}
+      <FormErrorNotice action={action} />
     </ConfirmDialog>
   );
 };
