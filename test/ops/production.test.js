@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 import { getDatabaseUrl } from '../../dev/database.js';
 import { createApiClient, readBody } from '../support/apiClient.js';
 import { createDeployment } from '../support/deployment.js';
+import { startLocalRegistry } from '../support/localRegistry.js';
 import { listTopic } from '../support/notifications.js';
 import { createOwnedDatabase } from '../support/ownedDatabase.js';
 import { ROUTE_TABLE, sendRequest } from '../support/routes/routeTable.js';
@@ -14,8 +15,9 @@ import { createEmail, createTeam, decideApproval, signIn } from '../support/team
 
 // The production entry point, with its real services, as a plain database owner.
 const deployment = await createDeployment({ createEmptyDatabase: createOwnedDatabase });
-after(deployment.stop);
-const server = await deployment.startServer();
+const registers = await startLocalRegistry();
+after(() => Promise.all([deployment.stop(), registers.close()]));
+const server = await deployment.startServer(registers.environment);
 const team = await createTeam(server);
 
 const INVALID_SETTINGS = [
@@ -52,8 +54,7 @@ test('a database that does not exist stops the start', () =>
 test('a port that is in use stops the start', () =>
   assertStartRefused({ PORT: server.port }, /PORT/));
 
-// A lookup needs the credentials of a register, which this server does not have.
-for (const row of ROUTE_TABLE.filter(({ route }) => !route.includes('/lookup/'))) {
+for (const row of ROUTE_TABLE) {
   test(`${row.title} succeeds`, async () => {
     const rowTeam = row.needsOwnTeam ? await createTeam(server) : team;
     const client = row.access === 'signedIn' ? await signIn(server) : rowTeam[row.access];
