@@ -18,7 +18,14 @@ export const addPhoto = (change) => {
     throw createConflictError('photo_limit', message);
   }
 
-  updatePhotoFields(change.vehicle, [...photos, { id: photoId, isIdentifier }]);
+  // Photos upload two at a time, so one may arrive after another that was taken later.
+  const laterPhotos = photos.filter(({ takenAt }) => takenAt > change.command.madeAt);
+  const earlierPhotos = photos.filter((photo) => !laterPhotos.includes(photo));
+  updatePhotoFields(change.vehicle, [
+    ...earlierPhotos,
+    { id: photoId, isIdentifier },
+    ...laterPhotos,
+  ]);
   recordEvent(change, {
     type: 'photo_added',
     summary: taskType ? `Photo added to the ${TASK_TYPE_LABELS[taskType]} task` : 'Photo added',

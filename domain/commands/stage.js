@@ -6,6 +6,7 @@ import { closeApproval } from './approvalRecords.js';
 import { isFieldOvertaken, recordEvent, writeField } from './change.js';
 import { clearKeyHolder } from './keys.js';
 import { summarizeStageChange } from './summaries.js';
+import { unassignInactiveMember } from './task.js';
 import { buildFieldEvent } from './vehicleFields.js';
 
 const isManualStage = (stage) => stage === 'sold' || stage === 'archived';
@@ -39,6 +40,7 @@ const restoreVehicle = (change) => {
   const { vehicle, actor, context } = change;
   assertPermission(actor.role, 'restoreVehicle');
   Object.assign(vehicle, { archivedAt: null, archiveReason: null });
+  for (const task of vehicle.tasks) unassignInactiveMember(change, task);
   if (findLiveMatch(vehicle, 'keyNumber', context.otherVehicles)) {
     recordEvent(change, buildFieldEvent(change, 'keyNumber', null));
     vehicle.keyNumber = null;

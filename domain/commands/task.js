@@ -7,6 +7,7 @@ import {
   assertActiveMember,
   filterActiveMentions,
   isFieldOvertaken,
+  recordEvent,
   writeField,
 } from './change.js';
 import {
@@ -43,6 +44,19 @@ const recordStatusTime = ({ vehicle, command, actor }, task, oldStatus) => {
   task.statusChangedBy = actor.id;
 };
 
+/** An open task of a suspended or former member would be on nobody's list. */
+export const unassignInactiveMember = (change, task) => {
+  const { assignee } = task;
+  if (isTaskFinished(task) || assignee === null) return;
+  if (change.context.activeMemberIds.includes(assignee)) return;
+  task.assignee = null;
+  recordEvent(change, {
+    type: 'task_changed',
+    summary: `${TASK_TYPE_LABELS[task.type]} unassigned`,
+    details: { taskType: task.type, field: 'assignee', fromMemberId: assignee, toMemberId: null },
+  });
+};
+
 export const writeTaskStatus = (change, task, status) => {
   const { vehicle } = change;
   const oldStatus = task.status;
@@ -58,6 +72,7 @@ export const writeTaskStatus = (change, task, status) => {
   if (task.status === oldStatus) return;
 
   recordStatusTime(change, task, oldStatus);
+  unassignInactiveMember(change, task);
   if (!vehicle.tasks.every(isTaskFinished)) {
     withdrawApproval(change, 'prep_signoff');
     vehicle.signedOffAt = null;

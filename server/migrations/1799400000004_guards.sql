@@ -61,14 +61,16 @@ END $$;
 
 CREATE FUNCTION guard_task_update() RETURNS trigger
 LANGUAGE plpgsql SET search_path = keyrail, pg_temp AS $$
+DECLARE
+  active_assignee uuid := (SELECT id FROM memberships WHERE id = OLD.assignee AND state = 'active');
 BEGIN
   PERFORM assert_allowed(
     (SELECT stage <> 'archived' FROM vehicles WHERE id = OLD.vehicle_id),
     'permission denied: the vehicle is archived'
   );
-  -- Anyone may take an unassigned task or hand back their own.
+  -- Anyone may take a task that no active member has, or hand back their own.
   IF NEW.assignee IS DISTINCT FROM OLD.assignee
-    AND (OLD.assignee <> get_caller_id() OR NEW.assignee <> get_caller_id())
+    AND (active_assignee <> get_caller_id() OR NEW.assignee <> get_caller_id())
   THEN
     PERFORM assert_permission('assignTask');
   END IF;

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createApiClient, listStatuses, readBody } from '../support/apiClient.js';
-import { checkIn, listIds, readHistory, readVehicle, updateTask } from '../support/stock.js';
+import {
+  checkIn,
+  listIds,
+  readHistory,
+  readVehicle,
+  updateTask,
+  updateVehicle,
+} from '../support/stock.js';
 import {
   addMember,
   addPendingMember,
@@ -41,6 +48,25 @@ test('suspension unassigns open tasks and leaves finished ones', async () => {
   await updateMember(admin, prep, { state: 'suspended' }).expect(200);
   const assignees = (await readVehicle(admin, vehicle)).tasks.map(({ assignee }) => assignee);
   assert.deepEqual(assignees, [prep.id, null, null, null]);
+});
+
+test('a suspended member’s finished task is unassigned when a colleague reopens it', async () => {
+  const { admin, sales, prep } = await createTeam(server);
+  const vehicle = await checkIn(admin);
+  await updateTask(admin, vehicle, 'mpc', { assignee: sales.id, status: 'done' });
+  await updateMember(admin, sales, { state: 'suspended' }).expect(200);
+  const { tasks } = await updateTask(prep, vehicle, 'mpc', { status: 'todo' });
+  assert.equal(tasks[0].assignee, null);
+});
+
+test('a suspended member’s open task is unassigned when its car is restored', async () => {
+  const { admin, prep } = await createTeam(server);
+  const vehicle = await checkIn(admin);
+  await updateTask(admin, vehicle, 'mpc', { assignee: prep.id });
+  await updateVehicle(admin, vehicle, { stage: 'archived' });
+  await updateMember(admin, prep, { state: 'suspended' }).expect(200);
+  const { tasks } = await updateVehicle(admin, vehicle, { stage: 'arrived' });
+  assert.equal(tasks[0].assignee, null);
 });
 
 test('only admins and managers see people who are not active', async () => {

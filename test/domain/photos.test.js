@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { ACTORS, buildVehicle, runCommand } from '../support/vehicleCommands.js';
+import { ACTORS, buildTime, buildVehicle, runCommand } from '../support/vehicleCommands.js';
 
 const buildPhoto = (fields = {}) => ({
   id: randomUUID(),
@@ -27,6 +27,12 @@ test('another photo replaces a plate photo as the cover', () => {
     addPhoto([buildPhoto({ isIdentifier: true })], { photoId }).vehicle.coverPhotoId,
     photoId,
   );
+});
+
+test('the photo taken first is the cover, even when it arrives second', () => {
+  const photoId = randomUUID();
+  const laterPhoto = buildPhoto({ takenAt: buildTime('12:01') });
+  assert.equal(addPhoto([laterPhoto], { photoId }).vehicle.coverPhotoId, photoId);
 });
 
 test('a vehicle with 200 photos refuses another', () => {

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { listCommandAlerts } from '@keyrail/domain/alerts/changeAlerts';
 import { findTask } from '@keyrail/domain/tasks';
+import { isLive } from '@keyrail/domain/vehicle';
 import { saveApproval } from '../models/approvals.js';
 import { buildEventSearchText, insertEvents } from '../models/historyEvents.js';
 import { insertTasks, updateTasks } from '../models/tasks.js';
@@ -34,10 +35,14 @@ const saveVehicles = async ({ db, workspace }, outcomes) => {
   const newVehicles = inserts.map(({ vehicle }) => vehicle);
   const newTasks = newVehicles.flatMap(({ tasks }) => tasks);
 
-  // Tasks go before an update that archives their vehicle, and updates before an insert that
-  // takes a key they release.
-  await updateTasks(db, updates.flatMap(listChangedTasks));
+  const liveUpdates = updates.filter(({ storedVehicle }) => isLive(storedVehicle));
+  const archivedUpdates = updates.filter(({ storedVehicle }) => !isLive(storedVehicle));
+
+  // A task changes only while its vehicle is live: before it is archived, or after it is restored.
+  // Updates go before an insert that takes a key they release.
+  await updateTasks(db, liveUpdates.flatMap(listChangedTasks));
   await updateVehicles(db, updatedVehicles);
+  await updateTasks(db, archivedUpdates.flatMap(listChangedTasks));
   await insertVehicles(db, newVehicles);
   await insertTasks(db, workspace.id, newTasks);
 };
