@@ -1,4 +1,3 @@
-import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
@@ -7,13 +6,8 @@ import { logRequest } from './middleware/logRequest.js';
 import { setSecurityHeaders } from './middleware/securityHeaders.js';
 import { serveWebApp } from './middleware/webApp.js';
 import apiRoutes from './routes/api.js';
+import { MIN_COMPRESSED_BYTE_COUNT } from './sync/sharedPrefix.js';
 
-const API_COMPRESSION_OPTIONS = {
-  // A poll that carries one or two vehicles costs more to compress than to send.
-  threshold: 8192,
-  // A 64 kB window, not the default 4 MB, since every device may reload its stock at once.
-  brotli: { params: { [zlibConstants.BROTLI_PARAM_LGWIN]: 16 } },
-};
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 /** The Express application: the API under /api, and the built web app everywhere else. */
@@ -35,7 +29,8 @@ export const createApp = (context) => {
       }),
     );
   }
-  app.use('/api', logRequest, compression(API_COMPRESSION_OPTIONS), apiRoutes, rejectUnknownRoute);
+  const compressApi = compression({ threshold: MIN_COMPRESSED_BYTE_COUNT });
+  app.use('/api', logRequest, compressApi, apiRoutes, rejectUnknownRoute);
   app.use(compression(), serveWebApp(settings.webDirectory));
   app.use(rejectUnknownRoute);
   app.use(handleError);

@@ -2,6 +2,7 @@ import { parseInput } from '@keyrail/domain/schemas/parseInput';
 import { z } from 'zod/v3';
 import { authorizeRequest } from '../middleware/access.js';
 import { readChanges } from '../sync/readChanges.js';
+import { sendWithSharedPrefix } from '../sync/sharedPrefix.js';
 
 const MAX_WAIT_SECONDS = 5;
 
@@ -10,16 +11,12 @@ const pollQuerySchema = z.object({
   wait: z.coerce.number().nonnegative().default(0),
 });
 
-/** Writes the shared `vehiclesJson` into the answer as it is, with no copy for each device. */
-const sendChanges = (response, { fields, vehiclesJson }, serverTime) => {
-  const prefix = `${JSON.stringify({ ...fields, serverTime }).slice(0, -1)},"vehicles":`;
-  const suffix = '}';
-  const byteCount = Buffer.byteLength(prefix) + vehiclesJson.length + suffix.length;
+/** `prefix` opens the JSON object and holds its vehicles. The caller's own fields complete it. */
+const sendChanges = (request, response, { prefix, fields }) => {
+  const serverTime = request.context.clock.now().toISOString();
+  const suffixText = `,${JSON.stringify({ ...fields, serverTime }).slice(1)}`;
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  response.setHeader('Content-Length', byteCount);
-  response.write(prefix);
-  response.write(vehiclesJson);
-  response.end(suffix);
+  return sendWithSharedPrefix(request, response, prefix, suffixText);
 };
 
 /** Must precede authorisation, which reads the counter: a write after that read wakes the poll. */
@@ -30,7 +27,7 @@ export const recordChangeSequence = (request, _response, next) => {
 
 export const pollChanges = async (request, response) => {
   const { context } = request;
-  const { changeListener, clock } = context;
+  const { changeListener } = context;
   const { cursor, wait } = parseInput(pollQuerySchema, request.query);
   const deadline = performance.now() + Math.min(wait, MAX_WAIT_SECONDS) * 1000;
 
@@ -47,5 +44,5 @@ export const pollChanges = async (request, response) => {
     await authorizeRequest(request, 'viewStock');
     changes = await readChanges(context, request.caller, changes.fields.cursor);
   }
-  sendChanges(response, changes, clock.now().toISOString());
+  await sendChanges(request, response, changes);
 };

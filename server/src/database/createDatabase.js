@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import pg from 'pg';
 import { buildConnectionConfig } from './connection.js';
 import { createDatabaseUnavailableError, isTransientFailure } from './errors.js';
@@ -7,9 +8,15 @@ import { createKeyedQueue } from './keyedQueue.js';
 // assume it without CREATE ROLE.
 const RESTRICTED_ROLE = 'pg_database_owner';
 const IDLE_TIMEOUT_MS = 60_000;
+// Without it, a write on a silently dropped connection blocks its workspace until TCP gives up.
+const QUERY_TIMEOUT_MS = 60_000;
 
 const createPool = (config, logger) => {
-  const pool = new pg.Pool({ ...config, idleTimeoutMillis: IDLE_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    ...config,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
   const logConnectionError = (error) => logger.warn({ error }, 'Database connection lost');
   // The pool listens only to idle clients, and an unhandled error event would end the process.
   pool.on('acquire', (client) => client.on('error', logConnectionError));
@@ -24,12 +31,15 @@ const runWithConnection = async (pool, callback) => {
     throw createDatabaseUnavailableError(error);
   });
   let connectionError;
-  const query = (statement, values) =>
-    client.query(statement, values).catch((error) => {
+  const query = async (statement, values) => {
+    // A failed connection is closed on release, which also rolls its transaction back.
+    if (connectionError) throw createDatabaseUnavailableError(connectionError);
+    return client.query(statement, values).catch((error) => {
       if (!isTransientFailure(error)) throw error;
       connectionError = error;
       throw createDatabaseUnavailableError(error);
     });
+  };
   try {
     return await callback({ query });
   } finally {
@@ -78,6 +88,9 @@ export const createDatabase = ({ databaseUrl, databasePoolSize }, logger) => {
     },
     /** Serialises a workspace's writers in this process, so waiting ones hold no connection. */
     enqueueWriter: createKeyedQueue(),
+
+    /** Keeps half of the request pool free when every device reloads, as after a restore. */
+    enqueueReload: pLimit(Math.floor(databasePoolSize / 2)),
     /** An unconnected client outside both pools, for LISTEN. */
     createClient: () => new pg.Client(systemConfig),
     close: () => Promise.all([systemPool.end(), requestPool.end()]),

@@ -41,13 +41,8 @@ const getNextPosition = (position, page, counter) =>
     ? { vehicleRevision: page.lastRevision, baseRevision: position.baseRevision }
     : { vehicleRevision: Math.max(page.lastRevision, counter), baseRevision: counter };
 
-/**
- * What changed for `caller` after `cursor`: the serialised `vehiclesJson`, and the other `fields`
- * of the answer. The counter in `caller.feed` was read before any row, so no change is skipped.
- */
-export const readChanges = async ({ database, vehiclePageCache }, caller, cursor) => {
+const readAnswer = async ({ database, vehiclePageCache }, caller, knownPosition) => {
   const { feed } = caller;
-  const knownPosition = parseCursor(cursor, feed);
   const isReset = knownPosition === null;
   const position = knownPosition ?? { vehicleRevision: 0, baseRevision: feed.revision };
 
@@ -60,7 +55,7 @@ export const readChanges = async ({ database, vehiclePageCache }, caller, cursor
 
   return {
     isEmpty: rowCount === 0 && team.workspace === null && !hasNotifications && !isReset,
-    vehiclesJson: page.json,
+    prefix: page.prefix,
     fields: {
       cursor: formatCursor(feed.epoch, getNextPosition(position, page, feed.revision)),
       more: page.hasMore,
@@ -69,4 +64,14 @@ export const readChanges = async ({ database, vehiclePageCache }, caller, cursor
       ...team,
     },
   };
+};
+
+/**
+ * What changed for `caller` after `cursor`: the shared `prefix` of the answer, and its other
+ * `fields`. The counter in `caller.feed` was read before any row, so no change is skipped.
+ */
+export const readChanges = (context, caller, cursor) => {
+  const position = parseCursor(cursor, caller.feed);
+  if (position) return readAnswer(context, caller, position);
+  return context.database.enqueueReload(() => readAnswer(context, caller, null));
 };
