@@ -117,6 +117,21 @@ test('merged notes that do not fit beside the existing ones become a comment', a
   assert.equal((await readVehicle(admin, firstVehicle)).conditionNotes, conditionNotes);
 });
 
+test('a merge takes the corrected notes and key of the duplicate, and keeps the existing notes', async () => {
+  const { admin, device, vehicle, firstVehicle } = await createClash(
+    { conditionNotes: 'Two keys' },
+    { vrm: 'AB12CDE', keyNumber: '9' },
+  );
+  await device.submit('editVehicle', vehicle, { conditionNotes: 'Dent in the bonnet' });
+  await device.submit('setKey', vehicle, { keyNumber: '19' });
+
+  await device.fixes.mergeIntoExistingVehicle((await reconnectUntilRefused(device)).entry);
+  await device.waitUntilSynced();
+
+  const { conditionNotes, keyNumber } = await readVehicle(admin, firstVehicle);
+  assert.deepEqual([conditionNotes, keyNumber], ['Two keys\n\nDent in the bonnet', '19']);
+});
+
 test('a mistyped registration is corrected', async () => {
   const { admin, device, vehicle } = await createClash({}, { vrm: 'AB12CDE' });
   const { entry, refusedField } = await reconnectUntilRefused(device);

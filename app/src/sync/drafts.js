@@ -1,4 +1,8 @@
+import { parseCommandFields } from '@keyrail/domain/schemas/commands';
+
+import { buildCheckInFields, completeDraft } from '../forms/checkInDraft.js';
 import { draftChanged, draftWriteSettled, selectDraft } from '../store/draftSlice.js';
+import { isCheckInEntry } from '../store/outboxEntry.js';
 import { selectUserId } from '../store/sessionSlice.js';
 import { createSerialQueue } from './scheduling.js';
 import { readValue } from './storageAccess.js';
@@ -6,13 +10,37 @@ import { getDraftKey } from './storageKeys.js';
 
 const DRAFT_VERSION = 1;
 
+/** The fields of the command that saving `draft` would queue, or null when it is incomplete. */
+const parseDraftFields = (draft) => {
+  try {
+    return parseCommandFields('checkIn', buildCheckInFields(completeDraft(draft)));
+  } catch {
+    return null;
+  }
+};
+
+const isDraftQueued = (draft, entries) => {
+  const fieldsText = JSON.stringify(parseDraftFields(draft));
+  const fileNames = entries.map(({ photo }) => photo?.fileName);
+  return (
+    entries.some(
+      (entry) => isCheckInEntry(entry) && JSON.stringify(entry.command.fields) === fieldsText,
+    ) && draft.photos.every(({ fileName }) => fileNames.includes(fileName))
+  );
+};
+
 /** The unfinished check-in, stored on every change so that it survives the app being killed. */
-export const createDrafts = ({ services: { storage }, store, cache }) => {
+export const createDrafts = ({ services: { storage }, store, cache, outbox }) => {
   const enqueue = createSerialQueue();
 
   const readDraft = async (userId) => {
     const stored = await readValue(storage, getDraftKey(userId));
-    return stored?.version === DRAFT_VERSION ? stored.draft : null;
+    if (stored?.version !== DRAFT_VERSION) return null;
+    if (!isDraftQueued(stored.draft, await outbox.readEntries(userId))) return stored.draft;
+
+    // The app was killed between queueing this check-in and clearing its draft.
+    await storage.removeItem(getDraftKey(userId));
+    return null;
   };
 
   const writeDraft = (key, draft) =>

@@ -7,6 +7,12 @@ import { selectPhotoEntry, selectVehicleEntries } from '../store/outboxSelectors
 import { selectIsOffline } from '../store/sessionSlice.js';
 import { selectAcceptedVehicles, selectVehicle } from '../store/vehicleSelectors.js';
 
+/** Without `conditionNotes`, which would replace the other vehicle's. The merge appends them. */
+const moveEntry = (entry, vehicleId) => {
+  const { conditionNotes, ...fields } = entry.command.fields;
+  return { ...entry, command: { ...entry.command, vehicleId, fields } };
+};
+
 /** The ways out of "Needs attention". Each takes the entry that was refused or keeps failing. */
 export const createFixes = ({ store, outbox, commands }) => {
   const getBlockingVehicle = ({ refusal }) =>
@@ -68,8 +74,10 @@ export const createFixes = ({ store, outbox, commands }) => {
     const { vehicleId, fields } = checkInEntry.command;
     const movedEntries = selectVehicleEntries(store.getState(), vehicleId)
       .filter((entry) => !isCheckInEntry(entry))
-      .map((entry) => ({ ...entry, command: { ...entry.command, vehicleId: vehicle.id } }));
-    const newEntries = commands.buildEntries(vehicle.id, listMergeChanges(vehicle, fields));
+      .map((entry) => moveEntry(entry, vehicle.id));
+    // Later changes may have corrected the notes and the key of the check-in.
+    const duplicate = selectVehicle(store.getState(), vehicleId) ?? fields;
+    const newEntries = commands.buildEntries(vehicle.id, listMergeChanges(vehicle, duplicate));
     const entries = [...newEntries, ...movedEntries];
     if (entries.length > 0) await outbox.replaceEntries(entries);
     await outbox.discardEntries([checkInEntry]);

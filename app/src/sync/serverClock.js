@@ -4,6 +4,8 @@ import { CLOCK_OFFSET_KEY } from './storageKeys.js';
 
 /** A smaller change of the offset is not worth a storage write. */
 const STORED_OFFSET_TOLERANCE_MS = 2000;
+/** A suspended phone can read an answer hours after the server wrote it. */
+const MAX_ROUND_TRIP_MS = 30_000;
 
 /** The server's time as estimated on this device, whose own clock may be wrong. */
 export const createServerClock = ({ services, store }) => {
@@ -19,6 +21,8 @@ export const createServerClock = ({ services, store }) => {
 
   /** The server read `serverTime` at some moment between `requestTime`, a device time, and now. */
   const observeServerTime = (serverTime, requestTime) => {
+    if (getDeviceTime() - requestTime > MAX_ROUND_TRIP_MS) return;
+
     const minOffset = Date.parse(serverTime) - getDeviceTime();
     const maxOffset = Date.parse(serverTime) - requestTime;
     // An offset within the bounds is kept, so that a slow answer cannot make it less accurate.
