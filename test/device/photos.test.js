@@ -188,6 +188,17 @@ test('the draft and the new photo survive the app being killed behind the camera
   assert.equal(device.platform.files.size, 2);
 });
 
+test('a plate photo is still one after the app is killed behind the camera', async () => {
+  const { device, takePhotoAndRelaunch } = await startDeviceThatIsKilledByCamera();
+
+  await takePhotoAndRelaunch({ isCheckInDraft: true, scanKind: 'plate' });
+
+  const { isIdentifier, scanKind } = await device.waitUntil(
+    (state) => selectDraft(state)?.photos[0],
+  );
+  assert.deepEqual({ isIdentifier, scanKind }, { isIdentifier: true, scanKind: 'plate' });
+});
+
 test('a task photo survives the app being killed behind the camera', async () => {
   const { admin, device, takePhotoAndRelaunch } = await startDeviceThatIsKilledByCamera();
   const vehicle = await device.checkIn();
@@ -203,6 +214,13 @@ test('denied camera access is a result, not an error', async () => {
   const { device } = await startDeviceWithPicker({ requestCameraAccess: async () => false });
   const { isCameraDenied, photos } = await device.photoCapture.takePhoto();
   assert.deepEqual({ isCameraDenied, photos }, { isCameraDenied: true, photos: [] });
+});
+
+test('a camera that fails to open is reported in plain words', async () => {
+  const { device } = await startDeviceWithPicker({
+    launchCamera: () => Promise.reject(new Error('ExponentImagePicker has been rejected')),
+  });
+  await assert.rejects(device.photoCapture.takePhoto(), { message: /^The camera didn’t open/ });
 });
 
 test('an unreadable file and files over the limit are reported, and the rest are kept', async () => {

@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { ROUTES } from '../constants/routes.js';
 import { completeDraft, isDraftEmpty } from '../forms/checkInDraft.js';
@@ -14,17 +14,18 @@ export const useDraftReminder = () => {
   const navigation = useNavigation();
   const { isAllowed } = usePermission('checkIn');
   const remindedDraftRef = useRef(null);
+  // A photo that Android returns after destroying the app can start a draft just after launch.
+  const hasDraft = useSelector((state) => !isDraftEmpty(completeDraft(selectDraft(state))));
 
   useFocusEffect(
     useCallback(() => {
       const draft = selectDraft(store.getState());
-      if (!isAllowed || draft === remindedDraftRef.current) return;
-      if (isDraftEmpty(completeDraft(draft))) return;
+      if (!isAllowed || !hasDraft || draft === remindedDraftRef.current) return;
       remindedDraftRef.current = draft;
       showToast('Your unfinished check-in is kept on this device', {
         type: 'info',
         action: { label: 'Continue', onPress: () => navigation.navigate(ROUTES.checkIn) },
       });
-    }, [store, navigation, isAllowed]),
+    }, [store, navigation, isAllowed, hasDraft]),
   );
 };

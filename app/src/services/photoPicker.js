@@ -2,6 +2,9 @@ import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE_PX } from '@keyrail/domain/photos';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
+// Android's photo picker throws for a larger selection limit.
+const MAX_SELECTION_LIMIT = 100;
+
 const getAssetUris = (result) => result?.assets?.map((asset) => asset.uri) ?? [];
 
 /** Resolves with `{ uri, width, height }` of an upright copy that is never enlarged. */
@@ -34,7 +37,7 @@ export const photoPicker = {
       await ImagePicker.launchImageLibraryAsync({
         mediaTypes: ['images'],
         allowsMultipleSelection: selectionLimit > 1,
-        selectionLimit,
+        selectionLimit: Math.min(selectionLimit, MAX_SELECTION_LIMIT),
       }),
     ),
 

@@ -41,7 +41,7 @@ export const useDraftScan = ({ draft, changeDraft, form, lookup }) => {
     chooseReading,
     scanButtonProps: {
       kind: scanKind,
-      destination: CHECK_IN_DRAFT,
+      destination: { ...CHECK_IN_DRAFT, scanKind },
       onPhoto: handlePhoto,
       onRead: handleRead,
       onFailure: () => moveFocus(identifierKind),
