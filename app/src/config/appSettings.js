@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 
 /** The server's origin. The built web app has none configured and uses its own. */
-export const getServerUrl = () => Constants.expoConfig?.extra?.serverUrl || '';
+export const getServerUrl = () => (Constants.expoConfig?.extra?.serverUrl || '').replace(/\/$/, '');
 
 export const getSentryDsn = () => Constants.expoConfig?.extra?.sentryDsn || null;
 
