@@ -27,6 +27,47 @@ const FORBIDDEN_IMPORTS = [
   { target: resolveServerLayers('models'), from: resolveServerLayers('routes', 'controllers') },
 ];
 
+const BROWSER_GLOBALS = ['crypto', 'document', 'indexedDB', 'localStorage', 'navigator', 'window'];
+const INTL_CLASSES_MISSING_IN_HERMES = [
+  'DisplayNames',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+
+/** Code that passes in a browser and under Jest, and fails on a phone. */
+const PHONE_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...BROWSER_GLOBALS.map((name) => ({ name, message: 'Use it only in a .web.js module.' })),
+  ],
+  'no-restricted-imports': [
+    'error',
+    {
+      name: 'react-native',
+      importNames: ['Modal'],
+      message: 'Use AppModal, which waits for iOS to dismiss the previous modal.',
+    },
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...INTL_CLASSES_MISSING_IN_HERMES.map((property) => ({
+      object: 'Intl',
+      property,
+      message: 'Hermes does not have it.',
+    })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'JSXAttribute[name.name="role"][value.value=/^(gridcell|listbox|menuitem.+|search|textbox)$/]',
+      message: 'React Native does not have this role.',
+    },
+  ],
+};
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', '**/.build/', 'dev/.data/', 'test-results/'] },
   ...expoConfig,
@@ -42,5 +83,6 @@ export default [
       'import/no-restricted-paths': ['error', { zones: FORBIDDEN_IMPORTS }],
     },
   },
+  { files: ['app/src/**', 'domain/**'], ignores: ['**/*.web.js'], rules: PHONE_RULES },
   { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
 ];

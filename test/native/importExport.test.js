@@ -1,6 +1,6 @@
 import { KeyrailError } from '@keyrail/domain/errors';
 import { SPREADSHEET_LIMITS } from '@keyrail/domain/spreadsheets';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import ExportSheet from '../../app/src/components/export/ExportSheet.js';
 import ImportScreen from '../../app/src/screens/import/ImportScreen.js';
@@ -94,7 +94,7 @@ test('an import that loses its connection is retried with the same Idempotency-K
 });
 
 test('the export sheet fetches the filtered board and hands over the file', async () => {
-  const saveDocument = jest.fn();
+  const saveDocument = jest.fn(async () => {});
   const answerExport = jest.fn(() => Uint8Array.of(80, 75).buffer);
   await renderScreen(() => <ExportSheet filter="no_key" query="ford" onClose={jest.fn()} />, {
     handlers: { 'GET /exports/stock.xlsx': answerExport },
@@ -103,6 +103,7 @@ test('the export sheet fetches the filtered board and hands over the file', asyn
 
   await pressButton(/Excel workbook/);
 
+  await waitFor(() => expect(saveDocument).toHaveBeenCalled());
   expect(answerExport.mock.calls[0][0].params).toEqual({ filter: 'no_key', q: 'ford' });
   expect([...saveDocument.mock.calls[0][0].content]).toEqual([80, 75]);
 });

@@ -1,5 +1,5 @@
 import { KeyrailError } from '@keyrail/domain/errors';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import VehicleScreen from '../../app/src/screens/vehicle/VehicleScreen.js';
@@ -203,12 +203,13 @@ describe('photos', () => {
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
-  test('a denied camera offers the photo library', async () => {
+  test('a denied camera offers the photo library, which opens after the dialog has closed', async () => {
     const photoPicker = await pressDeniedCamera();
+    photoPicker.launchLibrary.mockReturnValue(new Promise(() => {}));
 
     await pressButton('Choose from library');
 
-    expect(photoPicker.launchLibrary).toHaveBeenCalledTimes(1);
+    await waitFor(() => expect(photoPicker.launchLibrary).toHaveBeenCalledTimes(1));
     expect(screen.queryByText('Keyrail can’t use the camera')).not.toBeOnTheScreen();
   });
 });

@@ -5,9 +5,9 @@ import { useServerRequest } from './useServerRequest.js';
 
 const EXPORT_TIMEOUT_MS = 60_000;
 
-/** Returns `exportStock({ format, filter, query })`, which fetches the file and hands it over. */
+/** Returns `fetchExport({ format, filter, query })`, which resolves with a document to save. */
 export const useStockExport = () => {
-  const { documents, getDeviceTime } = useServices();
+  const { getDeviceTime } = useServices();
   const { request } = useServerRequest();
 
   return async ({ format, filter, query }) => {
@@ -17,10 +17,10 @@ export const useStockExport = () => {
       responseType: 'arraybuffer',
       timeout: EXPORT_TIMEOUT_MS,
     });
-    await documents.saveDocument({
+    return {
       name: buildExportFileName(format, getDeviceTime()),
       mimeType: SPREADSHEET_MIME_TYPES[format],
       content: new Uint8Array(content),
-    });
+    };
   };
 };

@@ -5,10 +5,13 @@ import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { COLORS } from '../../constants/theme.js';
+import { useServices } from '../../context/SyncProvider.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useStockExport } from '../../hooks/useStockExport.js';
 import { useIsOffline } from '../../hooks/useSyncStatus.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
+import { runAfterModalDismissal } from '../../utils/modalDismissal.js';
+import { showErrorToast } from '../../utils/toast.js';
 import Icon from '../base/Icon.js';
 import ListRow from '../display/ListRow.js';
 import Notice from '../feedback/Notice.js';
@@ -35,12 +38,15 @@ const FORMATS = [
 const ExportSheet = ({ filter, query, onClose }) => {
   const vehicles = useVehicles();
   const isOffline = useIsOffline();
-  const exportStock = useStockExport();
+  const { documents } = useServices();
+  const fetchExport = useStockExport();
   const [chosenFormat, setChosenFormat] = useState(null);
   const exportAction = useAction(async (format) => {
     setChosenFormat(format);
-    await exportStock({ format, filter, query });
+    const exportedDocument = await fetchExport({ format, filter, query });
+    // Closed first, because iOS cannot dismiss a modal from below the share sheet.
     onClose();
+    runAfterModalDismissal(() => documents.saveDocument(exportedDocument).catch(showErrorToast));
   });
 
   const { label, isMatch } = EXPORT_FILTERS[filter];

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, TONES } from '../../constants/theme.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import Icon from '../base/Icon.js';
 import Text from '../base/Text.js';
 
@@ -15,6 +16,7 @@ const APPEARANCES = {
 /** An inline message. `children` are its action buttons. */
 const Notice = ({ type = 'info', title, message, icon, style, children }) => {
   const { fill, text, role, icon: defaultIcon } = APPEARANCES[type];
+  useAnnouncement(role === 'alert' ? title || message : null);
 
   return (
     <View role={role} aria-live="polite" style={[styles.notice, { backgroundColor: fill }, style]}>

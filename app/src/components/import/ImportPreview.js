@@ -60,6 +60,7 @@ const ImportPreview = ({ stockImport, offlineReason }) => {
         getItemType={getRowType}
         renderItem={isDesk ? renderTableRow : renderCard}
         ListHeaderComponent={header}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={padding}
         maintainVisibleContentPosition={{ disabled: true }}
       />

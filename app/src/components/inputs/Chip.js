@@ -1,3 +1,4 @@
+import { formatNumber } from '@keyrail/domain/formatting';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme.js';
@@ -21,7 +22,7 @@ const Chip = ({ label, count, icon, selected, disabled, ...touchableProps }) => 
         <View style={[styles.pill, hovered && styles.hovered, selected && styles.selected]}>
           {icon && <Icon name={icon} size={16} color={color} />}
           <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
-            {count === undefined ? label : `${label} ${count.toLocaleString('en-GB')}`}
+            {count === undefined ? label : `${label} ${formatNumber(count)}`}
           </Text>
         </View>
       )}

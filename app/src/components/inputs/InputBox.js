@@ -42,6 +42,8 @@ const InputBox = ({
         aria-invalid={invalid}
         placeholderTextColor={COLORS.textMuted}
         maxFontSizeMultiplier={2}
+        // On iOS, the page follows the caret only of a multiline input that does not scroll itself.
+        scrollEnabled={false}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}

@@ -1,7 +1,9 @@
+import { formatNumber } from '@keyrail/domain/formatting';
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import Text from '../base/Text.js';
 import InputBox from './InputBox.js';
 
@@ -22,6 +24,7 @@ const TextField = ({
   ...inputProps
 }) => {
   const messageId = useId();
+  useAnnouncement(error);
   const message = error || disabledReason || hint;
   const unit = typeof suffix === 'string' && (
     <Text variant="detail" style={styles.unit}>
@@ -35,7 +38,7 @@ const TextField = ({
         <Text variant="label">{label}</Text>
         {characterLimit && value ? (
           <Text variant="caption">
-            {value.length.toLocaleString('en-GB')} of {characterLimit.toLocaleString('en-GB')}
+            {formatNumber(value.length)} of {formatNumber(characterLimit)}
           </Text>
         ) : null}
       </View>

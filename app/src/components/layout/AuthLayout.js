@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme.js';
 import Text from '../base/Text.js';
 import BrandMark from '../brand/BrandMark.js';
+import InputScrollView from './InputScrollView';
 
 const GRADIENT_COLORS = [COLORS.primary, COLORS.primaryDeep];
 
@@ -13,7 +14,7 @@ const AuthLayout = ({ mark = <BrandMark />, title, subtitle, children }) => (
   <LinearGradient colors={GRADIENT_COLORS} style={styles.fill}>
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafeAreaView role="main" style={styles.fill}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <InputScrollView contentContainerStyle={styles.content}>
           <View style={styles.card}>
             <View style={styles.heading}>
               {mark}
@@ -28,7 +29,7 @@ const AuthLayout = ({ mark = <BrandMark />, title, subtitle, children }) => (
             </View>
             {children}
           </View>
-        </ScrollView>
+        </InputScrollView>
       </SafeAreaView>
     </KeyboardAvoidingView>
   </LinearGradient>

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { Platform } from 'react-native';
 
 import { useAction } from '../../hooks/useAction.js';
 import { usePagePadding } from '../../hooks/usePagePadding.js';
@@ -6,6 +7,9 @@ import { useSyncNow } from '../../hooks/useSyncStatus.js';
 
 // By default FlashList keeps a visible row in view when the order changes, hiding the new first row.
 const SCROLL_ANCHORING = { disabled: true };
+
+// In a browser, 'on-drag' would also blur the search field when a keystroke scrolls the list.
+const KEYBOARD_DISMISS_MODE = Platform.select({ native: 'on-drag' });
 
 const getItemId = ({ id }) => id;
 
@@ -20,6 +24,7 @@ const PageList = (listProps) => {
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       refreshing={refresh.isBusy}
       onRefresh={refresh.run}
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={padding}
       {...listProps}

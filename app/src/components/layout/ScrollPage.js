@@ -1,20 +1,17 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme.js';
 import { usePagePadding } from '../../hooks/usePagePadding.js';
+import InputScrollView from './InputScrollView';
 
 /** A scrolling, centred column of cards. Other props go to the ScrollView. */
 const ScrollPage = ({ maxWidth = SIZES.page, children, ...scrollViewProps }) => {
   const padding = usePagePadding();
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, padding]}
-      {...scrollViewProps}
-    >
+    <InputScrollView contentContainerStyle={[styles.content, padding]} {...scrollViewProps}>
       <View style={[styles.column, { maxWidth }]}>{children}</View>
-    </ScrollView>
+    </InputScrollView>
   );
 };
 

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '../../constants/theme.js';
 import { useBreakpoint } from '../../hooks/useBreakpoint.js';
+import AppModal from './AppModal.js';
 import SheetPanel from './SheetPanel.js';
 import ToastHost from './ToastHost.js';
 
@@ -16,11 +17,9 @@ const Sheet = ({ visible = true, title, onClose, ...panelProps }) => {
   if (!visible) return null;
 
   return (
-    <Modal
+    <AppModal
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -41,7 +40,7 @@ const Sheet = ({ visible = true, title, onClose, ...panelProps }) => {
         </View>
       </KeyboardAvoidingView>
       <ToastHost position="top" />
-    </Modal>
+    </AppModal>
   );
 };
 

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
 import { useBreakpoint } from '../../hooks/useBreakpoint.js';
 import Text from '../base/Text.js';
 import IconButton from '../buttons/IconButton.js';
+import InputScrollView from '../layout/InputScrollView';
 
 const SLIDE_IN = {
   toValue: 0,
@@ -44,9 +45,7 @@ const SheetPanel = ({ title, subtitle, onClose, header, footer, children }) => {
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
       {header ? <View style={styles.header}>{header}</View> : null}
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <InputScrollView contentContainerStyle={styles.content}>{children}</InputScrollView>
       {footer ? (
         <View style={[styles.footer, !isPhone && styles.dialogFooter]}>{footer}</View>
       ) : null}

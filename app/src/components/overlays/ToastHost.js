@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { restoreToast } from '../../utils/toast.js';
 import Icon from '../base/Icon.js';
 import Text from '../base/Text.js';
@@ -14,9 +15,7 @@ const ICONS = { success: 'check-circle', error: 'error', info: 'info' };
 const BOTTOM_OFFSET = 88;
 
 const ToastMessage = ({ type, text1: message, props: { action }, hide }) => {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   const handleAction = () => {
     hide();

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme.js';
 import Text from '../base/Text.js';
 import IconButton from '../buttons/IconButton.js';
 import Row from '../layout/Row.js';
+import AppModal from '../overlays/AppModal.js';
 import ToastHost from '../overlays/ToastHost.js';
 import PhotoCaption from './PhotoCaption.js';
 import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
@@ -39,10 +40,7 @@ const PhotoViewer = ({ photos, initialIndex, onRemove, getRemovalDenialReason, o
   };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+    <AppModal
       aria-label="Photo viewer"
       onRequestClose={isConfirmingRemoval ? cancelRemoval : onClose}
     >
@@ -78,7 +76,7 @@ const PhotoViewer = ({ photos, initialIndex, onRemove, getRemovalDenialReason, o
         </View>
       </View>
       <ToastHost />
-    </Modal>
+    </AppModal>
   );
 };
 

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture.js';
+import { runAfterModalDismissal } from '../../utils/modalDismissal.js';
 import { showErrorToast, showToast } from '../../utils/toast.js';
 import CameraDeniedDialog from './CameraDeniedDialog.js';
 
@@ -31,7 +32,6 @@ export const usePhotoInput = ({ destination, limit = 1, onPhotos }) => {
     async (launchPicker) => {
       if (limit <= 0) return showToast(NO_ROOM_MESSAGE, { type: 'error' });
       const result = await launchPicker();
-      // The dialog closes only now, because iOS dismisses a picker with the modal that opened it.
       setIsCameraDenied(result.isCameraDenied);
       if (result.photos.length > 0) await onPhotos(result.photos);
       const skippedMessage = describeSkippedPhotos(result);
@@ -42,8 +42,15 @@ export const usePhotoInput = ({ destination, limit = 1, onPhotos }) => {
 
   const takePhoto = () => capture.run(photoCapture.takePhoto);
   const pickPhotos = () => capture.run(() => photoCapture.pickPhotos(limit));
+  // The dialog closes first. On iOS a picker resolves before it has closed, and a Modal that is
+  // unmounted below it stays presented, invisible, and blocks every touch.
+  const pickPhotosInstead = () => {
+    setIsCameraDenied(false);
+    runAfterModalDismissal(pickPhotos);
+  };
+
   const dialog = isCameraDenied ? (
-    <CameraDeniedDialog onPickPhotos={pickPhotos} onClose={() => setIsCameraDenied(false)} />
+    <CameraDeniedDialog onPickPhotos={pickPhotosInstead} onClose={() => setIsCameraDenied(false)} />
   ) : null;
 
   return { takePhoto, pickPhotos, isBusy: capture.isBusy, isFull: limit <= 0, dialog };

@@ -3,6 +3,7 @@ import { useContext, useState } from 'react';
 import Notice from '../../components/feedback/Notice.js';
 import AuthLayout from '../../components/layout/AuthLayout.js';
 import { SignInExtrasContext } from '../../context/SignInExtrasContext.js';
+import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useSession } from '../../hooks/useSession.js';
 import CodeForm from './CodeForm.js';
 import EmailForm from './EmailForm.js';
@@ -14,6 +15,9 @@ const SignInScreen = () => {
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
+  const changeEmail = () => setIsCodeSent(false);
+  useAndroidBack({ isEnabled: isCodeSent, onBack: changeEmail });
+
   const handleCodeSent = (normalizedEmail) => {
     setEmail(normalizedEmail);
     setIsCodeSent(true);
@@ -22,7 +26,7 @@ const SignInScreen = () => {
   if (isCodeSent) {
     return (
       <AuthLayout title="Check your email" subtitle={`We sent a 6-digit code to ${email}`}>
-        <CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
+        <CodeForm email={email} onChangeEmail={changeEmail} />
         {extras}
       </AuthLayout>
     );

@@ -9,6 +9,7 @@ import Row from '../../components/layout/Row.js';
 import { getLineInputProps } from '../../components/vehicleForm/inputProps.js';
 import PlateScanButton from '../../components/vehicleForm/PlateScanButton.js';
 import { COLORS, SPACING } from '../../constants/theme.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import PlateInput from './PlateInput.js';
 import { useDraftScan } from './useDraftScan.js';
 
@@ -20,6 +21,7 @@ const IdentifierField = ({ checkIn, autoFocus }) => {
   const { readings, chooseReading, scanButtonProps } = useDraftScan(checkIn);
   const { label, error, value, ...inputProps } = getLineInputProps(form, kind);
   const otherReadings = readings.filter((reading) => reading !== value);
+  useAnnouncement(error);
 
   // The lookup fills the fields in between.
   const handleSubmit = () => {

@@ -5,6 +5,7 @@ import KeyHolderControl from '../../components/keys/KeyHolderControl.js';
 import { useKeyStatus } from '../../components/keys/useKeyStatus.js';
 import Sheet from '../../components/overlays/Sheet.js';
 import { useOpenVehicle } from '../../hooks/useOpenVehicle.js';
+import { runAfterModalDismissal } from '../../utils/modalDismissal.js';
 import { formatPlateText } from '../../utils/plateText.js';
 
 const KeySheet = ({ vehicle, keyActions, onClose }) => {
@@ -14,7 +15,7 @@ const KeySheet = ({ vehicle, keyActions, onClose }) => {
   // A return opens the location picker, and iOS shows one modal at a time.
   const returnKey = () => {
     onClose();
-    keyActions.returnKey(vehicle);
+    runAfterModalDismissal(() => keyActions.returnKey(vehicle));
   };
 
   const showVehicle = () => {

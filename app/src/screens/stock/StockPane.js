@@ -1,7 +1,7 @@
 import { rankVehicles } from '@keyrail/domain/search';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import ExportSheet from '../../components/export/ExportSheet.js';
 import SearchField from '../../components/inputs/SearchField.js';
@@ -63,7 +63,10 @@ const StockPane = ({
 
   return (
     <>
-      <View role="search" style={[styles.toolbar, isPhone && styles.phoneToolbar]}>
+      <View
+        role={Platform.select({ web: 'search' })}
+        style={[styles.toolbar, isPhone && styles.phoneToolbar]}
+      >
         <SearchField
           ref={searchRef}
           label="Search stock"

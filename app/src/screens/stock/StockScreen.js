@@ -5,6 +5,7 @@ import WorkspaceLogo from '../../components/brand/WorkspaceLogo.js';
 import EmptyState from '../../components/feedback/EmptyState.js';
 import ScreenFrame from '../../components/layout/ScreenFrame.js';
 import { COLORS } from '../../constants/theme.js';
+import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useBreakpoint } from '../../hooks/useBreakpoint.js';
 import { useWorkspace } from '../../hooks/useTeam.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
@@ -28,12 +29,14 @@ const StockScreen = ({ navigation, route }) => {
   const setFilter = (filter) =>
     navigation.setParams({ filter: filter === 'all' ? undefined : filter });
   const openExport = () => setIsExportOpen(true);
+  const closeDetail = () => navigation.setParams({ vehicleId: undefined });
+  useAndroidBack({ isEnabled: isDetailOnly, onBack: closeDetail });
 
   return (
     <ScreenFrame
       title={isDesk ? 'Stock' : workspace?.name}
       leading={isDetailOnly ? 'back' : 'menu'}
-      onBack={() => navigation.setParams({ vehicleId: undefined })}
+      onBack={closeDetail}
       logo={!isDesk && workspace && <WorkspaceLogo workspace={workspace} size={32} />}
       titleAccessory={<NoKeyTotal vehicles={vehicles} onPress={() => setFilter('no_key')} />}
       actions={!isPhone && <StockHeaderActions onExport={openExport} />}
