@@ -1,15 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+
 import apiRoutes from '../../server/src/routes/api.js';
-import { createApiClient, readBody } from '../support/apiClient.js';
+import { createApiClient } from '../support/apiClient.js';
 import { ROUTE_TABLE, sendRequest, startRouteServer } from '../support/routes/routeTable.js';
 import { checkIn } from '../support/stock.js';
 import {
   addMember,
   addPendingMember,
+  addRejectedMember,
+  addSuspendedMember,
   createTeam,
   createWorkspace,
-  decideApproval,
   signIn,
 } from '../support/team.js';
 
@@ -17,18 +19,6 @@ const ROLES_LOWEST_FIRST = ['prep', 'sales', 'manager', 'admin'];
 
 const server = await startRouteServer();
 after(server.stop);
-
-const addRejectedMember = async (team) => {
-  const user = await addPendingMember(server, team);
-  await decideApproval(team.admin, user.id, { state: 'rejected', reason: 'Not known here' });
-  return user;
-};
-
-const addSuspendedMember = async (team, role) => {
-  const user = await addMember(server, team, { role });
-  await readBody(team.admin.patch(`/members/${user.id}`, { state: 'suspended' }));
-  return user;
-};
 
 /** A team, and a caller of each kind. An outsider is an admin of another workspace. */
 const createCallers = async () => {
@@ -40,12 +30,12 @@ const createCallers = async () => {
     { kind: 'unknownToken', client: createApiClient(server.url, 'unknown') },
     { kind: 'newcomer', client: await signIn(server) },
     { kind: 'pending', client: await addPendingMember(server, team) },
-    { kind: 'rejected', client: await addRejectedMember(team) },
+    { kind: 'rejected', client: await addRejectedMember(server, team) },
     { kind: 'outsider', role: 'admin', client: outsider },
   ];
   for (const role of ROLES_LOWEST_FIRST) {
     callers.push(
-      { kind: 'suspended', role, client: await addSuspendedMember(team, role) },
+      { kind: 'suspended', role, client: await addSuspendedMember(server, team, { role }) },
       { kind: 'active', role, client: await addMember(server, team, { role }) },
     );
   }
@@ -66,7 +56,7 @@ const readRevision = async ({ id }) =>
   (await server.query('SELECT revision FROM workspaces WHERE id = $1', [id])).rows[0].revision;
 
 /** Sends the row's request as each caller. An input is reused until a request succeeds. */
-const callAsEveryone = async (row, { team, callers }) => {
+const sendAsEachCaller = async (row, { team, callers }) => {
   const calls = [];
   let input = null;
   for (const caller of callers) {
@@ -99,7 +89,7 @@ test('the table has a row for every route, and for nothing else', () => {
 
 for (const row of ROUTE_TABLE) {
   test(row.title, async (context) => {
-    const calls = await callAsEveryone(
+    const calls = await sendAsEachCaller(
       row,
       row.needsOwnTeam ? await createCallers() : sharedCallers,
     );

@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@keyrail/domain/time';
-import { readBody } from '../support/apiClient.js';
+
 import { listTopic, markRead, setAlertPreferences } from '../support/notifications.js';
 import { checkIn, finishTasks, updateTask, updateVehicle } from '../support/stock.js';
-import { addPendingMember, createTeam, decideApproval } from '../support/team.js';
+import { addPendingMember, createTeam, decideApproval, updateMember } from '../support/team.js';
 import { createTestClock } from '../support/testClock.js';
 import { startTestServer } from '../support/testServer.js';
 
-const server = await startTestServer({ services: { clock: createTestClock(Date.now()) } });
+const START_TIME = '2027-01-08T09:00:00.000Z';
+
+const server = await startTestServer({ services: { clock: createTestClock(START_TIME) } });
 const { runJobsAfter } = server;
 after(server.stop);
 
@@ -114,7 +116,7 @@ test('a waiting join request is e-mailed to the admin', async () => {
 test('a key reminder is e-mailed to active members only', async () => {
   const { admin, sales, prep } = await createTeamWithVehicle({ keyNumber: null });
   await runJobsAfter(2 * HOUR_MS);
-  await readBody(admin.patch(`/members/${prep.id}`, { state: 'suspended' }));
+  await updateMember(admin, prep, { state: 'suspended' });
   await runJobsAfter(10 * MINUTE_MS);
   assert.deepEqual([sales, prep].map(listSubjects), [['No key number: AB12CDE'], []]);
 });

@@ -3,7 +3,9 @@ import { after, test } from 'node:test';
 import { ROLES } from '@keyrail/domain/constants';
 import { PERMISSIONS } from '@keyrail/domain/permissions';
 import sql from 'sql-template-tag';
-import { addPhoto, createVehicleBatch, finishTasks } from '../support/stock.js';
+
+import { addPhoto } from '../support/photos.js';
+import { createVehicleBatch, finishTasks } from '../support/stock.js';
 import { addMember, addPendingMember, createTeam } from '../support/team.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { ROLES, STAGES, TASK_TYPES } from '@keyrail/domain/constants';
+import { findNextFreeKeyNumber } from '@keyrail/domain/duplicates';
 import { DAY_MS, getElapsedMs } from '@keyrail/domain/time';
 import { isLive } from '@keyrail/domain/vehicle';
+
 import { loadDemoDealership } from '../../dev/demo/loadDemoDealership.js';
 import { planStock } from '../../dev/demo/stockPlan.js';
 import { createApiClient, readBody } from '../support/apiClient.js';
+import { listVehicles } from '../support/stock.js';
 import { createTestClock } from '../support/testClock.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -24,7 +27,7 @@ describe('demo dealership', () => {
     admin = createApiClient(server.url, demo.members.admin.token);
     workspace = demo.workspace;
     ({ members } = await readBody(admin.get('/members')));
-    ({ vehicles: allCars } = await readBody(admin.get('/vehicles?limit=500')));
+    allCars = await listVehicles(admin);
     liveCars = allCars.filter(isLive);
   });
   after(() => server.stop());
@@ -107,13 +110,7 @@ describe('demo dealership', () => {
   });
 
   it('leaves 14 as the lowest free key', () => {
-    const usedKeys = collectValues(liveCars, 'keyNumber');
-    const keyNumbers = Array.from({ length: 100 }, (_, index) => String(index + 1));
-
-    assert.equal(
-      keyNumbers.find((keyNumber) => !usedKeys.has(keyNumber)),
-      '14',
-    );
+    assert.equal(findNextFreeKeyNumber(liveCars), '14');
   });
 });
 

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
-import { readBody } from '../support/apiClient.js';
+
 import { assertIncludes } from '../support/assertIncludes.js';
 import {
   commitStockFile,
@@ -12,12 +12,12 @@ import {
   readSample,
   SAMPLE_TIME,
 } from '../support/spreadsheets.js';
-import { checkIn, updateVehicle } from '../support/stock.js';
+import { checkIn, checkInAt, listVehicles, updateVehicle } from '../support/stock.js';
 import { addPendingMember, createWorkspace } from '../support/team.js';
 import { createTestClock } from '../support/testClock.js';
 import { startTestServer } from '../support/testServer.js';
 
-const AWKWARD_TEXTS = [
+const EDGE_CASE_TEXTS = [
   '=1+1',
   "'=1+1",
   '="7"',
@@ -119,7 +119,7 @@ test('an XLSX export stores text as text, and mileage and arrival as a number an
   });
 });
 
-const createAwkwardStock = async () => {
+const createEdgeCaseStock = async () => {
   const { admin } = await createWorkspace(server);
   await commitStockFile(admin, readSample('office-key-list.csv'));
   await commitStockFile(admin, 'Reg\nAB12CDE');
@@ -130,10 +130,8 @@ const createAwkwardStock = async () => {
     motExpiryDate: '2027-06-30',
   });
   await checkIn(admin, { vrm: 'NEW' });
-  await readBody(
-    admin.post('/vehicles', { vrm: 'J55ABC', mileage: 0 }).set('Made-At', '2026-07-01T23:30:15Z'),
-  );
-  for (const text of AWKWARD_TEXTS) {
+  await checkInAt(admin, '2026-07-01T23:30:15Z', { vrm: 'J55ABC', mileage: 0 });
+  for (const text of EDGE_CASE_TEXTS) {
     await checkIn(admin, { model: text, fuelType: text, keyNumber: text, conditionNotes: text });
   }
   for (const text of fc.sample(fc.string({ unit: 'grapheme' }), { seed: 7, numRuns: 25 })) {
@@ -144,8 +142,8 @@ const createAwkwardStock = async () => {
 
 for (const format of ['csv', 'xlsx']) {
   test(`the ${format} export imports into an empty workspace with the same values`, async () => {
-    const sourceAdmin = await createAwkwardStock();
-    const { vehicles } = await readBody(sourceAdmin.get('/vehicles?limit=500'));
+    const sourceAdmin = await createEdgeCaseStock();
+    const vehicles = await listVehicles(sourceAdmin);
     const { admin } = await createWorkspace(server);
 
     const { rows } = await commitStockFile(admin, await downloadExport(sourceAdmin, format));

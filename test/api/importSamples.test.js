@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { getVehicleIdentifier } from '@keyrail/domain/identifiers';
 import { DAY_MS, getElapsedMs } from '@keyrail/domain/time';
-import { readBody } from '../support/apiClient.js';
+
 import { assertIncludes } from '../support/assertIncludes.js';
 import { commitStockFile, readSample, SAMPLE_TIME } from '../support/spreadsheets.js';
+import { listVehicles } from '../support/stock.js';
 import { createWorkspace } from '../support/team.js';
 import { createTestClock } from '../support/testClock.js';
 import { startTestServer } from '../support/testServer.js';
@@ -16,7 +17,7 @@ after(server.stop);
 const importSample = async (fileName) => {
   const { admin } = await createWorkspace(server);
   const report = await commitStockFile(admin, readSample(fileName));
-  const { vehicles } = await readBody(admin.get('/vehicles'));
+  const vehicles = await listVehicles(admin);
   return {
     report,
     stock: Object.fromEntries(vehicles.map((vehicle) => [getVehicleIdentifier(vehicle), vehicle])),

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { SPREADSHEET_LIMITS } from '@keyrail/domain/spreadsheets';
 import Papa from 'papaparse';
+
 import { readBody } from '../support/apiClient.js';
 import { assertIncludes } from '../support/assertIncludes.js';
 import {
@@ -11,7 +12,7 @@ import {
   readSample,
   uploadStockFile,
 } from '../support/spreadsheets.js';
-import { checkIn, readHistory, updateVehicle } from '../support/stock.js';
+import { checkIn, listVehicles, readHistory, updateVehicle } from '../support/stock.js';
 import { createTeam, createWorkspace } from '../support/team.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -21,7 +22,6 @@ const server = await startTestServer();
 after(server.stop);
 
 const createAdmin = async () => (await createWorkspace(server)).admin;
-const listVehicles = async (user) => (await readBody(user.get('/vehicles'))).vehicles;
 const listActions = ({ rows }) => rows.map(({ action }) => action);
 const listProblems = ({ rows }) => rows.flatMap(({ problems }) => problems);
 

@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+
 import { listStatuses, readBody } from '../support/apiClient.js';
-import { addPhoto, checkIn, createImage, finishTasks, uploadPhoto } from '../support/stock.js';
+import { addPhoto, JPEG_CONTENT, uploadPhoto } from '../support/photos.js';
+import { checkIn, finishTasks, listVehicles } from '../support/stock.js';
 import {
-  addMember,
   addPendingMember,
+  addRejectedMember,
+  addSuspendedMember,
   createTeam,
   createWorkspace,
-  decideApproval,
   findApproval,
 } from '../support/team.js';
 import { startTestServer } from '../support/testServer.js';
@@ -51,7 +53,6 @@ test('every table has row-level security', async () => {
 
 test('another workspace’s records are 404 over HTTP', async () => {
   const approval = await findApproval(team.manager, vehicle.id);
-  const jpeg = await createImage().jpeg().toBuffer();
   const requests = [
     outsider.get(`/vehicles/${vehicle.id}`),
     outsider.get(`/vehicles/${vehicle.id}/history`),
@@ -60,7 +61,7 @@ test('another workspace’s records are 404 over HTTP', async () => {
     outsider.get(`/photos/${photo.id}`),
     outsider.get(`/photos/${photo.id}/thumbnail`),
     outsider.delete(`/vehicles/${vehicle.id}/photos/${photo.id}`),
-    uploadPhoto(outsider, vehicle, jpeg, { id: photo.id }),
+    uploadPhoto(outsider, vehicle, JPEG_CONTENT, { id: photo.id }),
     outsider.post(`/approvals/${approval.id}/decision`, { state: 'approved' }),
     outsider.patch(`/members/${team.prep.id}`, { state: 'suspended' }),
   ];
@@ -68,7 +69,7 @@ test('another workspace’s records are 404 over HTTP', async () => {
 });
 
 test('another workspace’s cars are in no list, search or feed', async () => {
-  assert.deepEqual((await readBody(outsider.get('/vehicles?q=AB12CDE'))).vehicles, []);
+  assert.deepEqual(await listVehicles(outsider, { q: 'AB12CDE' }), []);
   assert.deepEqual((await readBody(outsider.get('/history?q=AB12CDE'))).events, []);
   assert.deepEqual((await readBody(outsider.get('/sync'))).vehicles, []);
 });
@@ -105,10 +106,8 @@ test('the search functions return only the caller’s workspace', async () => {
 
 test('pending, rejected and suspended people see no rows by direct SQL', async () => {
   const pending = await addPendingMember(server, team);
-  const rejected = await addPendingMember(server, team);
-  const suspended = await addMember(server, team, { role: 'admin' });
-  await decideApproval(team.admin, rejected.id, { state: 'rejected', reason: 'Unknown' });
-  await team.admin.patch(`/members/${suspended.id}`, { state: 'suspended' }).expect(200);
+  const rejected = await addRejectedMember(server, team);
+  const suspended = await addSuspendedMember(server, team, { role: 'admin' });
   for (const user of [pending, rejected, suspended]) {
     assert.deepEqual(await listVisibleTables(user), []);
   }

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+
 import { listStatuses, readBody } from '../support/apiClient.js';
 import {
   addPendingMember,
+  addRejectedMember,
   createTeam,
   createWorkspace,
   decideApproval,
@@ -20,12 +22,6 @@ const requestToJoin = (user, inviteCode) =>
   user.post('/memberships', { inviteCode, displayName: 'Jo' });
 
 const readMembership = async (user) => (await readBody(user.get('/me'))).membership;
-
-const addRejectedMember = async () => {
-  const user = await addPendingMember(server, team);
-  await decideApproval(admin, user.id, { state: 'rejected', reason: 'Wrong site' });
-  return user;
-};
 
 test('an invite code ignores case and spaces', async () => {
   const typedCode = [...workspace.inviteCode.toLowerCase()].join(' ');
@@ -87,14 +83,14 @@ test('a rejection needs a reason', async () => {
 });
 
 test('a rejected person sees the reason and may ask again', async () => {
-  const user = await addRejectedMember();
+  const user = await addRejectedMember(server, team, { reason: 'Wrong site' });
   assert.equal((await readMembership(user)).rejectionReason, 'Wrong site');
   const { state, rejectionReason } = await readBody(requestToJoin(user, workspace.inviteCode));
   assert.deepEqual([state, rejectionReason], ['pending', null]);
 });
 
 test('a rejected person may ask to join another dealership', async () => {
-  const user = await addRejectedMember();
+  const user = await addRejectedMember(server, team);
   const otherTeam = await createWorkspace(server);
   const membership = await readBody(requestToJoin(user, otherTeam.workspace.inviteCode));
   assert.equal(membership.workspaceId, otherTeam.workspace.id);

@@ -107,7 +107,7 @@ describe('GET /lookup', () => {
 });
 
 describe('register settings', () => {
-  const parseWith = (variables) =>
+  const parseRegisterSettings = (variables) =>
     parseSettings({
       ...TEST_ENVIRONMENT,
       DATABASE_URL: 'postgres://127.0.0.1/keyrail',
@@ -116,13 +116,13 @@ describe('register settings', () => {
     });
 
   it('configure no register by default', () => {
-    const { dvla, dvsa } = parseWith({});
+    const { dvla, dvsa } = parseRegisterSettings({});
 
     assert.deepEqual([dvla, dvsa], [null, null]);
   });
 
   it('default to the live DVLA endpoint', () => {
-    assert.deepEqual(parseWith({ DVLA_API_KEY: 'key' }).dvla, {
+    assert.deepEqual(parseRegisterSettings({ DVLA_API_KEY: 'key' }).dvla, {
       apiKey: 'key',
       url: 'https://driver-vehicle-licensing.api.gov.uk/vehicle-enquiry/v1/vehicles',
     });
@@ -131,6 +131,6 @@ describe('register settings', () => {
   it('name the missing part of the DVSA credentials', () => {
     const variables = { DVSA_CLIENT_ID: 'id', DVSA_CLIENT_SECRET: 'secret', DVSA_API_KEY: 'key' };
 
-    assert.throws(() => parseWith(variables), /DVSA_TOKEN_URL is required/);
+    assert.throws(() => parseRegisterSettings(variables), /DVSA_TOKEN_URL is required/);
   });
 });

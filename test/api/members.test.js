@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+
 import { createApiClient, listStatuses, readBody } from '../support/apiClient.js';
 import {
   checkIn,
@@ -15,27 +16,28 @@ import {
   createTeam,
   createWorkspace,
   signIn,
+  updateMember,
 } from '../support/team.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 after(server.stop);
 
-const updateMember = (admin, member, changes) => admin.patch(`/members/${member.id}`, changes);
+const sendMemberUpdate = (admin, member, changes) => admin.patch(`/members/${member.id}`, changes);
 
 const listMemberIds = async (user) => listIds((await readBody(user.get('/members'))).members);
 
 test('a role change applies to the next request', async () => {
   const { admin, sales } = await createTeam(server);
-  await updateMember(admin, sales, { role: 'prep' }).expect(200);
+  await updateMember(admin, sales, { role: 'prep' });
   await sales.post('/vehicles', { vrm: 'AB12CDE', mileage: 1 }).expect(403);
 });
 
 test('a suspended member has no access until reinstated', async () => {
   const { admin, sales } = await createTeam(server);
-  await updateMember(admin, sales, { state: 'suspended' }).expect(200);
+  await updateMember(admin, sales, { state: 'suspended' });
   await sales.get('/vehicles').expect(403);
-  await updateMember(admin, sales, { state: 'active' }).expect(200);
+  await updateMember(admin, sales, { state: 'active' });
   await sales.get('/vehicles').expect(200);
 });
 
@@ -45,7 +47,7 @@ test('suspension unassigns open tasks and leaves finished ones', async () => {
   await updateTask(admin, vehicle, 'mpc', { assignee: prep.id, status: 'done' });
   await updateTask(admin, vehicle, 'photos', { assignee: prep.id });
   await updateTask(prep, vehicle, 'valet', { status: 'in_progress' });
-  await updateMember(admin, prep, { state: 'suspended' }).expect(200);
+  await updateMember(admin, prep, { state: 'suspended' });
   const assignees = (await readVehicle(admin, vehicle)).tasks.map(({ assignee }) => assignee);
   assert.deepEqual(assignees, [prep.id, null, null, null]);
 });
@@ -54,7 +56,7 @@ test('a suspended member’s finished task is unassigned when a colleague reopen
   const { admin, sales, prep } = await createTeam(server);
   const vehicle = await checkIn(admin);
   await updateTask(admin, vehicle, 'mpc', { assignee: sales.id, status: 'done' });
-  await updateMember(admin, sales, { state: 'suspended' }).expect(200);
+  await updateMember(admin, sales, { state: 'suspended' });
   const { tasks } = await updateTask(prep, vehicle, 'mpc', { status: 'todo' });
   assert.equal(tasks[0].assignee, null);
 });
@@ -64,7 +66,7 @@ test('a suspended member’s open task is unassigned when its car is restored', 
   const vehicle = await checkIn(admin);
   await updateTask(admin, vehicle, 'mpc', { assignee: prep.id });
   await updateVehicle(admin, vehicle, { stage: 'archived' });
-  await updateMember(admin, prep, { state: 'suspended' }).expect(200);
+  await updateMember(admin, prep, { state: 'suspended' });
   const { tasks } = await updateVehicle(admin, vehicle, { stage: 'arrived' });
   assert.equal(tasks[0].assignee, null);
 });
@@ -81,7 +83,7 @@ for (const changes of [{ role: 'manager' }, { state: 'suspended' }]) {
 
   test(`the last active admin cannot become ${outcome}`, async () => {
     const { admin } = await createWorkspace(server);
-    await updateMember(admin, admin, changes).expect(409, /last_admin/);
+    await sendMemberUpdate(admin, admin, changes).expect(409, /last_admin/);
   });
 
   test(`of two admins becoming ${outcome} at once on two servers, one is refused`, async (context) => {
@@ -91,8 +93,8 @@ for (const changes of [{ role: 'manager' }, { state: 'suspended' }]) {
       const team = await createWorkspace(server);
       const secondAdmin = await addMember(server, team, { role: 'admin' });
       const statuses = await listStatuses([
-        updateMember(team.admin, team.admin, changes),
-        updateMember(createApiClient(peer.url, secondAdmin.token), secondAdmin, changes),
+        sendMemberUpdate(team.admin, team.admin, changes),
+        sendMemberUpdate(createApiClient(peer.url, secondAdmin.token), secondAdmin, changes),
       ]);
       assert.deepEqual(statuses, [200, 409]);
     }

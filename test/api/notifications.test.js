@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { DAY_MS } from '@keyrail/domain/time';
+
 import { createApiClient, listStatuses, readBody } from '../support/apiClient.js';
 import { holdPoll } from '../support/feed.js';
 import {
@@ -12,7 +13,7 @@ import {
   setAlertPreferences,
 } from '../support/notifications.js';
 import { checkIn, finishTasks, listIds } from '../support/stock.js';
-import { addPendingMember, createTeam, decideApproval } from '../support/team.js';
+import { addPendingMember, createTeam, decideApproval, updateMember } from '../support/team.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -202,7 +203,7 @@ test('a feed token ends with its session', async () => {
 test('a suspended member reads no feed with either token', async () => {
   const { admin, prep } = await createTeam(server);
   const feedClient = await createFeedClient(prep);
-  await readBody(admin.patch(`/members/${prep.id}`, { state: 'suspended' }));
+  await updateMember(admin, prep, { state: 'suspended' });
 
   const requests = [prep.get('/notifications'), feedClient.get('/notifications')];
   assert.deepEqual(await listStatuses(requests), [403, 403]);

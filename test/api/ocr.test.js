@@ -7,7 +7,7 @@ import { readBody } from '../support/apiClient.js';
 import { createFixedOcr } from '../support/ocr/fixedOcr.js';
 import { drawCarRear, drawLabel, drawPlate, renderPhoto } from '../support/ocr/photos.js';
 import { requestReading } from '../support/ocr/requests.js';
-import { createImage } from '../support/stock.js';
+import { createImage } from '../support/photos.js';
 import { addPendingMember, createTeam } from '../support/team.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+
 import { readBody } from '../support/apiClient.js';
 import { commitStockFile } from '../support/spreadsheets.js';
-import { updateTask } from '../support/stock.js';
+import { checkInAt, updateTask } from '../support/stock.js';
 import { createWorkspace, decideApproval } from '../support/team.js';
 import { createTestClock } from '../support/testClock.js';
 import { startTestServer } from '../support/testServer.js';
@@ -23,11 +24,9 @@ const { admin } = await createWorkspace(server);
 const setClock = (time) => clock.advanceBy(Date.parse(time) - clock.now());
 
 /** Only the valet task is needed. A step is `[time, 'approved' or the valet's status]`. */
-const playVehicle = async ({ vrm, madeAt, receivedAt = madeAt, steps }) => {
+const replayVehicleHistory = async ({ vrm, madeAt, receivedAt = madeAt, steps }) => {
   setClock(receivedAt);
-  const vehicle = await readBody(
-    admin.post('/vehicles', { vrm, mileage: 1 }).set('Made-At', new Date(madeAt).toISOString()),
-  );
+  const vehicle = await checkInAt(admin, madeAt, { vrm });
   for (const taskType of ['mpc', 'photos', 'bodywork'])
     await updateTask(admin, vehicle, taskType, { status: 'not_needed' });
   for (const [time, status] of steps) {
@@ -37,7 +36,7 @@ const playVehicle = async ({ vrm, madeAt, receivedAt = madeAt, steps }) => {
   }
 };
 
-await playVehicle({
+await replayVehicleHistory({
   vrm: 'REOPEN',
   madeAt: '2026-10-17T00:30+01:00',
   steps: [
@@ -49,7 +48,7 @@ await playVehicle({
     ['2026-10-19T00:30+01:00', 'approved'], // Still Sunday in UTC.
   ],
 });
-await playVehicle({
+await replayVehicleHistory({
   vrm: 'CLOCKS',
   madeAt: '2026-10-23T12:00+01:00',
   steps: [
@@ -58,7 +57,7 @@ await playVehicle({
     ['2026-10-26T12:00Z', 'approved'], // 73 hours after arrival.
   ],
 });
-await playVehicle({
+await replayVehicleHistory({
   vrm: 'OFFLINE',
   madeAt: '2026-10-26T09:00Z',
   receivedAt: '2026-10-26T17:00Z',

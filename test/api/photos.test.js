@@ -1,15 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
+
 import { listStatuses, readBody } from '../support/apiClient.js';
-import {
-  addPhoto,
-  checkIn,
-  createImage,
-  readHistory,
-  readVehicle,
-  uploadPhoto,
-} from '../support/stock.js';
+import { addPhoto, createImage, uploadPhoto } from '../support/photos.js';
+import { checkIn, readHistory, readVehicle } from '../support/stock.js';
 import { createTeam } from '../support/team.js';
 import { startTestServer } from '../support/testServer.js';
 

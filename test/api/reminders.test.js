@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@keyrail/domain/time';
-import { createApiClient, readBody } from '../support/apiClient.js';
+
+import { createApiClient } from '../support/apiClient.js';
 import { listTitles, setAlertPreferences } from '../support/notifications.js';
 import { commitStockFile } from '../support/spreadsheets.js';
-import { checkIn, updateVehicle } from '../support/stock.js';
+import { checkIn, checkInAt, takeKey, updateVehicle } from '../support/stock.js';
 import { createTeam } from '../support/team.js';
 import { createTestClock } from '../support/testClock.js';
 import { startTestServer } from '../support/testServer.js';
@@ -13,14 +14,13 @@ const KEYLESS_FORD = { vrm: 'AB12CDE', make: 'FORD' };
 const KEY_MISSING_TITLE = 'No key number: AB12CDE Ford';
 const KEY_OVERDUE_TITLE = 'You still have key 14: AB12CDE Ford';
 
-const server = await startTestServer({ services: { clock: createTestClock(Date.now()) } });
+const START_TIME = '2027-01-08T09:00:00.000Z';
+
+const server = await startTestServer({ services: { clock: createTestClock(START_TIME) } });
 const { runJobsAfter } = server;
 after(server.stop);
 
 const listReminders = (user) => listTitles(user, 'key_reminders');
-
-const takeKey = (user, vehicle) =>
-  readBody(user.put(`/vehicles/${vehicle.id}/key-holder`, { holderId: user.id }));
 
 const lendKeyToPrep = async () => {
   const team = await createTeam(server);
@@ -87,8 +87,7 @@ test('a reminder that fell due during downtime is raised after the restart', asy
 
 test('an offline check-in counts from when it was made', async () => {
   const { sales } = await createTeam(server);
-  const madeAt = new Date(server.clock.now() - 2 * HOUR_MS).toISOString();
-  await readBody(sales.post('/vehicles', { ...KEYLESS_FORD, mileage: 1 }).set('Made-At', madeAt));
+  await checkInAt(sales, server.clock.now() - 2 * HOUR_MS, KEYLESS_FORD);
   await server.runJobs();
   assert.deepEqual(await listReminders(sales), [KEY_MISSING_TITLE]);
 });

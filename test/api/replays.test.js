@@ -1,17 +1,19 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+
 import { listStatuses, readBody } from '../support/apiClient.js';
 import { readFeed } from '../support/feed.js';
+import { addPhoto } from '../support/photos.js';
 import {
-  addPhoto,
   checkIn,
-  createVrm,
+  checkInAt,
   readHistory,
   readVehicle,
+  sendCheckIn,
   updateVehicle,
 } from '../support/stock.js';
-import { addMember, createTeam } from '../support/team.js';
+import { addMember, createTeam, updateMember } from '../support/team.js';
 import { createTestClock } from '../support/testClock.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -28,10 +30,8 @@ const makeRepeatable = (createRequest) => {
   return () => createRequest().set('Idempotency-Key', key);
 };
 
-const sendCheckIn = (user, vrm = createVrm()) => user.post('/vehicles', { vrm, mileage: 1 });
-
 test('concurrent repeats of a check-in give one car and one history entry', async () => {
-  const sendRequest = makeRepeatable(() => sendCheckIn(sales, 'RE12PLY'));
+  const sendRequest = makeRepeatable(() => sendCheckIn(sales, { vrm: 'RE12PLY' }));
   const vehicles = await Promise.all(Array.from({ length: 5 }, () => readBody(sendRequest())));
   assert.equal(new Set(vehicles.map(({ id }) => id)).size, 1);
   assert.equal((await readHistory(sales, vehicles[0])).length, 1);
@@ -62,9 +62,9 @@ test('a repeated comment gives the same event', async () => {
 
 test('a repeat succeeds after its author has lost the permission', async () => {
   const member = await addMember(server, team);
-  const sendRequest = makeRepeatable(() => sendCheckIn(member, 'DE12MOT'));
+  const sendRequest = makeRepeatable(() => sendCheckIn(member, { vrm: 'DE12MOT' }));
   await sendRequest().expect(201);
-  await admin.patch(`/members/${member.id}`, { role: 'prep' }).expect(200);
+  await updateMember(admin, member, { role: 'prep' });
   await sendRequest().expect(201);
 });
 
@@ -101,18 +101,18 @@ test('a late repeat of an upload does not restore a removed photo', async () => 
 
 test('a check-in’s Made-At is its arrival time, and history keeps the time received', async () => {
   const madeAt = '2026-12-01T09:00:00.000Z';
-  const vehicle = await readBody(sendCheckIn(sales).set('Made-At', madeAt));
+  const vehicle = await checkInAt(sales, madeAt);
   const [event] = await readHistory(sales, vehicle);
   assert.deepEqual([vehicle.createdAt, event.at, event.receivedAt], [madeAt, madeAt, NOW]);
 });
 
 test('a future Made-At means now', async () => {
-  const vehicle = await readBody(sendCheckIn(sales).set('Made-At', '2999-01-01T00:00:00Z'));
+  const vehicle = await checkInAt(sales, '2999-01-01T00:00:00Z');
   assert.equal(vehicle.createdAt, NOW);
 });
 
 test('an edit made at 09:00 and sent at 15:00 does not undo one made at 14:00', async () => {
-  const vehicle = await readBody(sendCheckIn(sales).set('Made-At', '2027-01-08T08:00:00Z'));
+  const vehicle = await checkInAt(sales, '2027-01-08T08:00:00Z');
   const editAt = (time, fields) =>
     readBody(
       sales.patch(`/vehicles/${vehicle.id}`, fields).set('Made-At', `2027-01-08T${time}:00Z`),

@@ -3,8 +3,15 @@ import { after, test } from 'node:test';
 import { rankVehicles } from '@keyrail/domain/search';
 import { compareByArrival } from '@keyrail/domain/vehicle';
 import fc from 'fast-check';
+
 import { listStatuses, readBody } from '../support/apiClient.js';
-import { checkIn, createVehicleBatch, listIds, updateVehicle } from '../support/stock.js';
+import {
+  addComment,
+  checkIn,
+  createVehicleBatch,
+  listIds,
+  updateVehicle,
+} from '../support/stock.js';
 import { createTeam, createWorkspace } from '../support/team.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -30,8 +37,8 @@ const searchHistory = (user, query) => readBody(user.get('/history').query(query
 /** A new workspace whose one car has a comment for each of `texts`. Returns its admin. */
 const createComments = async (texts) => {
   const { admin } = await createWorkspace(server);
-  const { id } = await checkIn(admin, { mileage: 1 });
-  for (const text of texts) await admin.post(`/vehicles/${id}/comments`, { text }).expect(201);
+  const vehicle = await checkIn(admin, { mileage: 1 });
+  for (const text of texts) await addComment(admin, vehicle, text);
   return admin;
 };
 
@@ -44,8 +51,8 @@ test('the server ranks any query as the device does', async () => {
   const examples = [...values, '', 'key 14', 'ab12 cde', 'ford fie', 'skoda', '%', '_', '\\'];
 
   const property = fc.asyncProperty(query, async (q) => {
-    const answer = await searchVehicles({ q });
-    assert.deepEqual(listIds(answer.vehicles), listIds(rankVehicles(vehicles, q)));
+    const page = await searchVehicles({ q });
+    assert.deepEqual(listIds(page.vehicles), listIds(rankVehicles(vehicles, q)));
   });
   await fc.assert(property, { seed: 14, numRuns: 200, examples: examples.map((q) => [q]) });
 });
@@ -62,8 +69,8 @@ test('pages of results join up in rank order', async () => {
 });
 
 test('stage narrows a search to archived cars', async () => {
-  const answer = await searchVehicles({ q: 'ford', stage: 'archived' });
-  const models = answer.vehicles.map(({ model }) => model);
+  const page = await searchVehicles({ q: 'ford', stage: 'archived' });
+  const models = page.vehicles.map(({ model }) => model);
   assert.deepEqual(models, ['Focus']);
 });
 

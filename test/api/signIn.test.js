@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { DAY_MS, MINUTE_MS } from '@keyrail/domain/time';
 import { createApiClient, listStatuses, readBody } from '../support/apiClient.js';
 import { createEmail, signIn } from '../support/team.js';
 import { startTestServer } from '../support/testServer.js';
@@ -46,9 +46,9 @@ test('a code works once, even for concurrent requests', async () => {
 test('a code works for 10 minutes', async () => {
   const emails = [createEmail(), createEmail()];
   const codes = await Promise.all(emails.map(receiveCode));
-  server.clock.advanceBy(9 * millisecondsInMinute);
+  server.clock.advanceBy(9 * MINUTE_MS);
   await verifyCode(emails[0], codes[0]).expect(200);
-  server.clock.advanceBy(millisecondsInMinute);
+  server.clock.advanceBy(MINUTE_MS);
   await verifyCode(emails[1], codes[1]).expect(400);
 });
 
@@ -84,11 +84,12 @@ test('an address gets 5 codes in 15 minutes, counted across servers', async (con
 });
 
 test('an IP address gets 200 code requests an hour', async () => {
-  const requestFrom = (ip, email) => requestCode(email).set('X-Forwarded-For', ip);
-  for (let count = 0; count < 199; count += 1) await requestFrom('192.0.2.1', 'not an address');
-  await requestFrom('192.0.2.1', createEmail()).expect(200);
-  await requestFrom('192.0.2.1', createEmail()).expect(429);
-  await requestFrom('192.0.2.2', createEmail()).expect(200);
+  const requestCodeFromIp = (ip, email) => requestCode(email).set('X-Forwarded-For', ip);
+  for (let count = 0; count < 199; count += 1)
+    await requestCodeFromIp('192.0.2.1', 'not an address');
+  await requestCodeFromIp('192.0.2.1', createEmail()).expect(200);
+  await requestCodeFromIp('192.0.2.1', createEmail()).expect(429);
+  await requestCodeFromIp('192.0.2.2', createEmail()).expect(200);
 });
 
 test('an SMTP outage gives 502 and uses up none of the address’s codes', async () => {
@@ -127,16 +128,16 @@ test('signing out everywhere ends every session of that user', async () => {
 
 test('a token expires after 90 days unused, and use extends it', async () => {
   const [activeUser, idleUser] = await Promise.all([signIn(server), signIn(server)]);
-  server.clock.advanceBy(89 * millisecondsInDay);
+  server.clock.advanceBy(89 * DAY_MS);
   await activeUser.get('/me').expect(200);
-  server.clock.advanceBy(millisecondsInDay);
+  server.clock.advanceBy(DAY_MS);
   await activeUser.get('/me').expect(200);
   await idleUser.get('/me').expect(401);
 });
 
 test('the clean-up job deletes expired codes, sessions and rate-limit rows', async () => {
   await Promise.all([receiveCode(createEmail()), signIn(server)]);
-  server.clock.advanceBy(90 * millisecondsInDay);
+  server.clock.advanceBy(90 * DAY_MS);
   await signIn(server);
   await server.runJobs();
   const { rows } = await server.query(`

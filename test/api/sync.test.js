@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+
 import { createApiClient } from '../support/apiClient.js';
 import { holdPoll, readFeed } from '../support/feed.js';
 import {
@@ -9,7 +10,13 @@ import {
   listIds,
   updateVehicle,
 } from '../support/stock.js';
-import { addPendingMember, createTeam, createWorkspace, decideApproval } from '../support/team.js';
+import {
+  addPendingMember,
+  createTeam,
+  createWorkspace,
+  decideApproval,
+  updateMember,
+} from '../support/team.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -88,7 +95,7 @@ test('a malformed cursor, or another workspace’s, causes a reset', async () =>
 test('a promotion causes a reset, which brings what the old role could not see', async () => {
   const { admin, sales, workspace } = await createTeam(server);
   const { cursor } = await readFeed(sales);
-  await admin.patch(`/members/${sales.id}`, { role: 'admin' }).expect(200);
+  await updateMember(admin, sales, { role: 'admin' });
   const page = await readFeed(sales, cursor);
   assert.deepEqual([page.reset, page.workspace.inviteCode], [true, workspace.inviteCode]);
 });
@@ -111,7 +118,7 @@ test('a page read by a member suspended mid-request is not shared', async () => 
   const { authenticator, vehiclePageCache } = server.context;
   const salesCaller = await authenticator.authenticateToken(sales.token);
   const prepCaller = await authenticator.authenticateToken(prep.token);
-  await admin.patch(`/members/${sales.id}`, { state: 'suspended' }).expect(200);
+  await updateMember(admin, sales, { state: 'suspended' });
 
   const position = { vehicleRevision: 0, baseRevision: 0 };
   const [salesResult, prepResult] = await Promise.allSettled(
@@ -155,7 +162,7 @@ test('a write on one server wakes a poll held by another', async () => {
 test('suspension cuts a held poll', async () => {
   const { admin, prep } = await createTeam(server);
   const poll = await holdPoll(peer, prep);
-  await admin.patch(`/members/${prep.id}`, { state: 'suspended' }).expect(200);
+  await updateMember(admin, prep, { state: 'suspended' });
   assert.equal((await poll.response).status, 403);
 });
 

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+
 import { createApiClient, listStatuses, readBody } from '../support/apiClient.js';
 import {
   checkIn,
   createVehicleBatch,
   createVrm,
   listIds,
+  listVehicles,
   readHistory,
   readVehicle,
   updateVehicle,
@@ -19,13 +21,15 @@ const team = await createTeam(server);
 const { manager, sales, prep } = team;
 after(server.stop);
 
-const RACER_COUNT = 20;
+const CONCURRENT_REQUEST_COUNT = 20;
 
 /** Alternates between two servers, so that only the database can order the requests. */
 const raceRequests = (sendRequest) => {
   const clients = [sales, createApiClient(peer.url, sales.token)];
   return listStatuses(
-    Array.from({ length: RACER_COUNT }, (_, index) => sendRequest(clients[index % 2], index)),
+    Array.from({ length: CONCURRENT_REQUEST_COUNT }, (_, index) =>
+      sendRequest(clients[index % 2], index),
+    ),
   );
 };
 
@@ -77,18 +81,18 @@ test('a duplicate key is refused with the car that has it', async () => {
   assert.equal(body.message, 'Key 14 is on AB12CDE');
 });
 
-test('20 racers for one VRM give one winner', async () => {
+test('of 20 concurrent requests for one VRM, one succeeds', async () => {
   const vrm = createVrm();
   const statuses = await raceRequests((client) => client.post('/vehicles', { vrm, mileage: 1 }));
-  assert.deepEqual(statuses, [201, ...Array(RACER_COUNT - 1).fill(409)]);
+  assert.deepEqual(statuses, [201, ...Array(CONCURRENT_REQUEST_COUNT - 1).fill(409)]);
 });
 
-test('20 racers for one key give one winner', async () => {
-  const vehicles = await createVehicleBatch(server, team, Array(RACER_COUNT).fill({}));
+test('of 20 concurrent requests for one key, one succeeds', async () => {
+  const vehicles = await createVehicleBatch(server, team, Array(CONCURRENT_REQUEST_COUNT).fill({}));
   const statuses = await raceRequests((client, index) =>
     client.put(`/vehicles/${vehicles[index].id}/key`, { keyNumber: 'RACE' }),
   );
-  assert.deepEqual(statuses, [200, ...Array(RACER_COUNT - 1).fill(409)]);
+  assert.deepEqual(statuses, [200, ...Array(CONCURRENT_REQUEST_COUNT - 1).fill(409)]);
 });
 
 test('restoring a car clears a key that has been reused', async () => {
@@ -137,7 +141,7 @@ test('a duplicate inside a batch fails the whole batch', async () => {
   const emptyTeam = await createWorkspace(server);
   const batch = createVehicleBatch(server, emptyTeam, [{ keyNumber: '1' }, {}, { keyNumber: '1' }]);
   await assert.rejects(batch, { code: 'key_in_use' });
-  assert.deepEqual((await readBody(emptyTeam.admin.get('/vehicles'))).vehicles, []);
+  assert.deepEqual(await listVehicles(emptyTeam.admin), []);
 });
 
 test('a malformed id in a path is a 404', async () => {

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+
 import { listStatuses, readBody } from '../support/apiClient.js';
 import { readFeed } from '../support/feed.js';
-import { createImage } from '../support/stock.js';
+import { uploadLogo } from '../support/photos.js';
 import { createTeam, createWorkspace, signIn } from '../support/team.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -11,11 +12,6 @@ const server = await startTestServer();
 after(server.stop);
 
 const NEW_WORKSPACE = { name: 'North Motors', displayName: 'Alex Admin' };
-
-const uploadLogo = async (admin) => {
-  const content = await createImage().png().toBuffer();
-  return readBody(admin.put('/workspace/logo').attach('logo', content, 'logo.png'));
-};
 
 test('the creator of a workspace is its active admin', async () => {
   const { admin, workspace } = await createWorkspace(server);

@@ -4,8 +4,8 @@ import { markRead, readNotifications } from '../support/notifications.js';
 import { checkIn, updateTask } from '../support/stock.js';
 import { listAccessibilityViolations } from './support/accessibility.js';
 import { allowBanners, clickLatestBanner, listBannerTitles } from './support/banners.js';
+import { fillFields, getButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { fillFields, getButton } from './support/vehicleForm.js';
 import { getVehicleDetail } from './support/vehiclePage.js';
 
 /** The output of `node dev/buildWeb.js`. */

@@ -1,16 +1,10 @@
-import { addPhoto, checkIn, finishTasks, readVehicle, updateTask } from '../support/stock.js';
+import { addPhoto } from '../support/photos.js';
+import { checkIn, checkInAndPrepare, readVehicle, updateTask } from '../support/stock.js';
 import { decideApproval } from '../support/team.js';
 import { listAccessibilityViolations } from './support/accessibility.js';
+import { fillFields, getAlert, getButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { getAlert } from './support/people.js';
-import { fillFields, getButton } from './support/vehicleForm.js';
 import { buildVehiclePath, getVehicleDetail, pickTaskStatus } from './support/vehiclePage.js';
-
-const checkInAndPrepare = async (team) => {
-  const vehicle = await checkIn(team.sales, { vrm: 'AB12CDE' });
-  await finishTasks(team.prep, vehicle);
-  return vehicle;
-};
 
 test('acceptance check 7: a manager approves the sign-off, and the car is ready', async ({
   team,
@@ -31,7 +25,7 @@ test('acceptance check 7: a manager approves the sign-off, and the car is ready'
 });
 
 test('a sign-off card shows the finished work and opens the car', async ({ team, openDevice }) => {
-  const vehicle = await checkInAndPrepare(team);
+  const vehicle = await checkInAndPrepare(team, { vrm: 'AB12CDE' });
   await updateTask(team.prep, vehicle, 'mpc', { note: 'New wiper blades.' });
   await addPhoto(team.prep, vehicle, { taskId: vehicle.tasks[0].id });
   const page = await openDevice({ user: team.manager, path: '/approvals?tab=signoffs' });
@@ -49,7 +43,7 @@ test('a rejected sign-off records the reason and reopens the chosen task', async
   team,
   openDevice,
 }) => {
-  const vehicle = await checkInAndPrepare(team);
+  const vehicle = await checkInAndPrepare(team, { vrm: 'AB12CDE' });
   const page = await openDevice({ user: team.manager, path: '/approvals' });
 
   await getButton(page, 'Reject').click();

@@ -1,14 +1,12 @@
 import sharp from 'sharp';
 
-import { checkIn, createImage, readHistory, updateVehicle } from '../support/stock.js';
+import { createImage } from '../support/photos.js';
+import { checkIn, listVehicles, readHistory, updateVehicle } from '../support/stock.js';
+import { fillFields, getButton, getField } from './support/controls.js';
+import { attachImages } from './support/fileChooser.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  attachImages,
-  fillFields,
-  getButton,
-  getField,
-  waitForOnlyVehicle,
-} from './support/vehicleForm.js';
+import { getVehicleRows } from './support/stockBoard.js';
+import { waitForOnlyVehicle } from './support/storedStock.js';
 
 /** A 4000×3000 image whose EXIF orientation turns its white left half into the top half. */
 const createSidewaysImage = () =>
@@ -31,7 +29,7 @@ test('acceptance check 4: a new car arrives with 0/4 prep, no key and a history 
   await expect(page.getByText('Checked in at 12 miles')).toBeVisible();
   await getButton(page, 'Back').click();
   for (const text of ['K47291', 'Sportage', 'Arrived', '0/4', 'No key']) {
-    await expect(page.getByTestId('vehicle-row')).toContainText(text);
+    await expect(getVehicleRows(page)).toContainText(text);
   }
   const vehicle = await waitForOnlyVehicle(team.sales, { isNew: true, vrm: null, photoCount: 1 });
   const events = await readHistory(team.sales, vehicle);
@@ -58,7 +56,7 @@ test('acceptance check 9: an offline check-in survives a reload and reaches anot
 
   await page.context().setOffline(false);
   await waitForOnlyVehicle(team.sales, { vrm: 'AB12CDE', photoCount: 2 });
-  await otherPage.getByTestId('vehicle-row').filter({ hasText: 'AB12 CDE' }).click();
+  await getVehicleRows(otherPage).filter({ hasText: 'AB12 CDE' }).click();
   await expect(otherPage.getByRole('button', { name: /^Photo \d of 2$/ })).toHaveCount(2);
 });
 
@@ -77,7 +75,7 @@ test('two cars checked in by keyboard alone appear in another browser with no re
   await page.keyboard.type('yk71rzt\n\n\n\n\n\n28904');
   await page.keyboard.press('Control+Enter');
 
-  const rows = otherPage.getByTestId('vehicle-row');
+  const rows = getVehicleRows(otherPage);
   await expect(rows.filter({ hasText: 'AB12 CDE' })).toContainText('Ford Fiesta');
   await expect(rows.filter({ hasText: 'YK71 RZT' })).toContainText('28,904 mi');
 });
@@ -131,7 +129,7 @@ test('a sold car that blocks a registration is archived from the form', async ({
   await getButton(page, 'Save').click();
 
   await expect
-    .poll(async () => (await team.sales.get('/vehicles?q=AB12CDE')).body.vehicles)
+    .poll(() => listVehicles(team.sales, { q: 'AB12CDE' }))
     .toMatchObject([
       { stage: 'arrived', mileage: 60_000 },
       { id: soldVehicle.id, stage: 'archived' },

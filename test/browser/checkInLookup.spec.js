@@ -1,14 +1,10 @@
 import { startLocalRegistry } from '../support/localRegistry.js';
 import { createFixedOcr } from '../support/ocr/fixedOcr.js';
 import { listAccessibilityViolations } from './support/accessibility.js';
+import { fillFields, getButton, getField } from './support/controls.js';
+import { attachImages } from './support/fileChooser.js';
 import { test as baseTest, expect } from './support/fixtures.js';
-import {
-  attachImages,
-  fillFields,
-  getButton,
-  getField,
-  waitForOnlyVehicle,
-} from './support/vehicleForm.js';
+import { waitForOnlyVehicle } from './support/storedStock.js';
 
 const NO_RECORD_MESSAGE = 'No record – enter details manually';
 

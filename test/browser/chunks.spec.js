@@ -1,6 +1,7 @@
-import { addPhoto, checkIn } from '../support/stock.js';
+import { addPhoto } from '../support/photos.js';
+import { checkIn } from '../support/stock.js';
+import { getButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton } from './support/vehicleForm.js';
 import { buildVehiclePath, getGallery } from './support/vehiclePage.js';
 
 // Every script except the three that index.html loads.

@@ -1,6 +1,7 @@
 import { checkIn, updateVehicle } from '../support/stock.js';
+import { fillFields, getButton, getField } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { fillFields, getButton, getField, waitForOnlyVehicle } from './support/vehicleForm.js';
+import { waitForOnlyVehicle } from './support/storedStock.js';
 import { buildVehiclePath, getVehicleDetail } from './support/vehiclePage.js';
 
 test('a new car gains its VRM and VIN, and a change that synced meanwhile is not sent', async ({

@@ -1,5 +1,6 @@
 import { checkIn } from '../support/stock.js';
 import { listAccessibilityViolations } from './support/accessibility.js';
+import { getButton, getHeading } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { signInByEmail } from './support/signIn.js';
 
@@ -23,7 +24,7 @@ test('Sign-in has no serious accessibility violation', async ({ openDevice }) =>
 test('a screen that is opened by its address closes to Stock', async ({ openDevice, team }) => {
   const page = await openDevice({ user: team.sales, path: '/check-in' });
 
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await getButton(page, 'Close').click();
 
   await expect(page).toHaveTitle('Stock · Keyrail');
 });
@@ -36,13 +37,13 @@ test('the browser’s Back returns from a menu item', async ({ openDevice, team 
 
   await page.goBack();
 
-  await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+  await expect(getHeading(page, 'Page not found')).toBeVisible();
 });
 
 test('the menu stays open beside Check-in at a desk', async ({ openDevice, team }) => {
   const page = await openDevice({ user: team.sales, path: '/check-in', viewport: 'desk' });
 
-  await expect(page.getByRole('heading', { name: 'Check in' })).toBeVisible();
+  await expect(getHeading(page, 'Check in')).toBeVisible();
   await expect(page.getByRole('link', { name: 'Stock' })).toBeInViewport();
 });
 

@@ -1,14 +1,14 @@
-import { readBody } from '../support/apiClient.js';
-import { checkIn, createImage, readVehicle } from '../support/stock.js';
+import { createImage } from '../support/photos.js';
+import { checkIn, listVehicles, readVehicle } from '../support/stock.js';
 import { listAccessibilityViolations } from './support/accessibility.js';
+import { fillFields, getAlert, getButton, getField, getHeading } from './support/controls.js';
+import { attachImages } from './support/fileChooser.js';
 import { expect, test } from './support/fixtures.js';
-import { attachImages, fillFields, getButton, getField } from './support/vehicleForm.js';
+import { getVehicleRows } from './support/stockBoard.js';
 import { getVehicleDetail } from './support/vehiclePage.js';
 
 const NOTES = 'Scuff on the rear bumper';
 const OFFLINE_TEXT = 'Offline – changes will sync';
-
-const getRows = (page) => page.getByTestId('vehicle-row');
 
 const fillCheckInForm = async (page, { vrm, keyNumber = '', photoCount = 0 }) => {
   await getButton(page, '+ Check in').click();
@@ -53,7 +53,7 @@ const openTab = async (page) => {
 
 /** One line for each car on the server, in alphabetical order. */
 const describeStock = async (user) => {
-  const { vehicles } = await readBody(user.get('/vehicles'));
+  const vehicles = await listVehicles(user);
   return vehicles
     .map(({ vrm, keyNumber, photoCount }) => `${vrm} key ${keyNumber} photos ${photoCount}`)
     .sort();
@@ -69,7 +69,7 @@ test('a check-in whose key was taken meanwhile is finished with another key', as
   await checkIn(team.manager, { vrm: 'AB12CDE', keyNumber: '14' });
 
   await page.context().setOffline(false);
-  await expect(page.getByRole('alert').filter({ hasText: 'Key 14 is on AB12CDE' })).toBeVisible();
+  await expect(getAlert(page, 'Key 14 is on AB12CDE')).toBeVisible();
   await getButton(page, '1 change needs attention').click();
   await getButton(page, 'Use another key').click();
   await getField(page, 'Key number').fill('15');
@@ -92,7 +92,7 @@ test('a duplicate check-in gives its photos and notes to the car already in stoc
   const vehicle = await checkIn(team.manager, { vrm: 'AB12CDE' });
   await page.reload();
   await page.getByText(OFFLINE_TEXT).click();
-  await expect(page.getByRole('heading', { name: 'Waiting to send' })).toBeVisible();
+  await expect(getHeading(page, 'Waiting to send')).toBeVisible();
   expect(await listAccessibilityViolations(page)).toEqual([]);
 
   await page.context().setOffline(false);
@@ -134,10 +134,10 @@ test('eight open tabs all show a car from one of them and a car from another dev
 
   await checkInOnScreen(tabs.at(-1), { vrm: 'AB12 CDE' });
 
-  for (const tab of tabs.slice(0, -1)) await expect(getRows(tab)).toHaveCount(1);
+  for (const tab of tabs.slice(0, -1)) await expect(getVehicleRows(tab)).toHaveCount(1);
   await expect.poll(() => describeStock(team.admin)).toEqual(['AB12CDE key null photos 0']);
   await checkIn(team.manager);
-  for (const tab of tabs.slice(0, -1)) await expect(getRows(tab)).toHaveCount(2);
+  for (const tab of tabs.slice(0, -1)) await expect(getVehicleRows(tab)).toHaveCount(2);
 });
 
 test('saving works without the features that a plain-HTTP page lacks', async ({

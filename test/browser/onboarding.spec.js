@@ -2,10 +2,11 @@ import sharp from 'sharp';
 
 import { readBody } from '../support/apiClient.js';
 import { addPendingMember, createEmail, signIn } from '../support/team.js';
+import { fillFields, getAlert, getButton, getField, getHeading } from './support/controls.js';
+import { attachTransparentLogo } from './support/fileChooser.js';
 import { expect, test } from './support/fixtures.js';
-import { attachTransparentLogo, getAlert, getEmptyBoard, getHeading } from './support/people.js';
 import { signInByEmail } from './support/signIn.js';
-import { fillFields, getButton, getField } from './support/vehicleForm.js';
+import { getEmptyBoard } from './support/stockBoard.js';
 
 const askToJoin = async (page, fields) => {
   await fillFields(page, fields);

@@ -1,16 +1,9 @@
 import { DAY_MS } from '@keyrail/domain/time';
 
-import { readBody } from '../support/apiClient.js';
-import { finishTasks } from '../support/stock.js';
+import { checkInAt, finishTasks } from '../support/stock.js';
 import { decideApproval } from '../support/team.js';
 import { expect, test } from './support/fixtures.js';
-
-const checkInDaysAgo = (user, vrm, dayCount) =>
-  readBody(
-    user
-      .post('/vehicles', { vrm, mileage: 1 })
-      .set('Made-At', new Date(Date.now() - dayCount * DAY_MS).toISOString()),
-  );
+import { getVehicleRows } from './support/stockBoard.js';
 
 test('a new dealership is told what the overview will show', async ({ team, openDevice }) => {
   const page = await openDevice({ user: team.manager, path: '/overview' });
@@ -19,8 +12,8 @@ test('a new dealership is told what the overview will show', async ({ team, open
 });
 
 test('each tile and bar opens its cars', async ({ team, openDevice }) => {
-  await checkInDaysAgo(team.sales, 'AB12CDE', 20);
-  const ready = await checkInDaysAgo(team.sales, 'SN68KVO', 3);
+  await checkInAt(team.sales, Date.now() - 20 * DAY_MS, { vrm: 'AB12CDE' });
+  const ready = await checkInAt(team.sales, Date.now() - 3 * DAY_MS, { vrm: 'SN68KVO' });
   await finishTasks(team.prep, ready);
   await decideApproval(team.manager, ready.id);
   const page = await openDevice({ user: team.manager, path: '/overview', viewport: 'desk' });
@@ -33,7 +26,7 @@ test('each tile and bar opens its cars', async ({ team, openDevice }) => {
     ['Unassigned: 4 to do', /AB12 CDE/],
   ]) {
     await page.getByRole('button', { name }).click();
-    await expect(page.getByTestId('vehicle-row')).toHaveText([expectedRow]);
+    await expect(getVehicleRows(page)).toHaveText([expectedRow]);
     await page.getByRole('button', { name: 'Back' }).click();
   }
 });

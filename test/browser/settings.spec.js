@@ -2,8 +2,8 @@ import { readBody } from '../support/apiClient.js';
 import { checkIn } from '../support/stock.js';
 import { signIn } from '../support/team.js';
 import { listAccessibilityViolations } from './support/accessibility.js';
+import { fillFields, getButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { fillFields, getButton } from './support/vehicleForm.js';
 import { buildVehiclePath, getHistoryEntries, getVehicleDetail } from './support/vehiclePage.js';
 
 /** Presses the row `label`, and then the button of the same name in its dialog. */

@@ -1,9 +1,10 @@
 import { readBody } from '../support/apiClient.js';
 import { checkIn } from '../support/stock.js';
 import { listAccessibilityViolations } from './support/accessibility.js';
+import { fillFields, getButton, getField, getHeading } from './support/controls.js';
+import { attachTransparentLogo } from './support/fileChooser.js';
 import { expect, test } from './support/fixtures.js';
-import { attachTransparentLogo, getHeading } from './support/people.js';
-import { fillFields, getButton, getField } from './support/vehicleForm.js';
+import { getVehicleRows } from './support/stockBoard.js';
 
 const readStoredText = (page) => page.evaluate(() => Object.values(localStorage).join());
 
@@ -28,7 +29,7 @@ test('a suspended member’s open device has no stock until they are reinstated'
   await expect(adminPage.getByRole('dialog')).toBeHidden();
   await memberCard.click();
   await getButton(adminPage, 'Reinstate').click();
-  await expect(salesPage.getByTestId('vehicle-row')).toContainText('AB12 CDE');
+  await expect(getVehicleRows(salesPage)).toContainText('AB12 CDE');
 });
 
 test('the invite code is copied without the Clipboard API, as on plain HTTP', async ({

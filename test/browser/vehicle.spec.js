@@ -1,6 +1,6 @@
-import { readBody } from '../support/apiClient.js';
-import { checkIn, finishTasks, readVehicle, updateVehicle } from '../support/stock.js';
+import { addComment, checkIn, finishTasks, readVehicle, updateVehicle } from '../support/stock.js';
 import { decideApproval } from '../support/team.js';
+import { getButton, getField } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import {
   buildVehiclePath,
@@ -12,8 +12,6 @@ import {
 
 const INSUFFICIENT_PRIVILEGE = '42501';
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-
 test('acceptance check 5: a duplicate key number is refused, naming the car that has it', async ({
   team,
   openDevice,
@@ -23,7 +21,7 @@ test('acceptance check 5: a duplicate key number is refused, naming the car that
   const page = await openDevice({ user: team.sales, path: buildVehiclePath(vehicle) });
 
   await getButton(page, 'No key. Edit key number').click();
-  await page.getByRole('textbox', { name: 'Key number' }).fill('14');
+  await getField(page, 'Key number').fill('14');
   await getButton(page, 'Save').click();
 
   await expect(page.getByRole('dialog').getByText('Key 14 is on AB12CDE')).toBeVisible();
@@ -151,7 +149,7 @@ test('a filtered timeline reaches changes on older pages', async ({ team, openDe
   const vehicle = await checkIn(team.sales, { mileage: 42310 });
   await updateVehicle(team.manager, vehicle, { mileage: 42400 });
   for (let index = 0; index < 55; index += 1) {
-    await readBody(team.sales.post(`/vehicles/${vehicle.id}/comments`, { text: `Call ${index}` }));
+    await addComment(team.sales, vehicle, `Call ${index}`);
   }
   const page = await openDevice({ user: team.sales, path: buildVehiclePath(vehicle) });
 

@@ -1,6 +1,9 @@
 import { buildTaskId } from '@keyrail/domain/tasks';
 
-import { addPhoto, checkIn, createImage, readVehicle } from '../support/stock.js';
+import { addPhoto } from '../support/photos.js';
+import { checkIn, readVehicle } from '../support/stock.js';
+import { getButton } from './support/controls.js';
+import { attachImages } from './support/fileChooser.js';
 import { expect, test } from './support/fixtures.js';
 import { buildVehiclePath, getGallery, getHistoryEntries, getTask } from './support/vehiclePage.js';
 
@@ -30,7 +33,7 @@ test('prep staff remove their own photo in the viewer, and no other', async ({
   await page.keyboard.press('ArrowRight');
   await expect(viewer).toContainText('Pat Prep');
   await viewer.getByRole('button', { name: 'Remove photo' }).click();
-  await viewer.getByRole('button', { name: 'Remove', exact: true }).click();
+  await getButton(viewer, 'Remove').click();
   await expect(viewer).toContainText('Photo 1 of 1');
   await page.keyboard.press('Escape');
 
@@ -64,15 +67,12 @@ test('a task photo whose upload failed is sent again from its tile', async ({
   const refusal = { status: 400, json: { code: 'invalid', message: 'The upload was cut off.' } };
   await page.route('**/api/photos', (route) => route.fulfill(refusal), { times: 1 });
   const bodywork = getTask(page, 'Bodywork');
-  const buffer = await createImage().jpeg().toBuffer();
 
   await bodywork.getByRole('button', { name: 'Unassigned' }).click();
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await bodywork.getByRole('button', { name: 'Choose photos' }).click();
-  await (await fileChooserPromise).setFiles({ name: 'dent.jpg', mimeType: 'image/jpeg', buffer });
+  await attachImages(bodywork, 'Choose photos');
   await getGallery(page).getByRole('button', { name: 'Retry upload' }).click();
 
-  await expect(bodywork.getByRole('button', { name: 'Photo 1 of 1', exact: true })).toBeVisible();
+  await expect(getButton(bodywork, 'Photo 1 of 1')).toBeVisible();
   const { photos } = await readVehicle(team.prep, vehicle);
   expect(photos).toMatchObject([{ taskId: buildTaskId(vehicle.id, 'bodywork') }]);
 });

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
-
 import { HOUR_MS } from '@keyrail/domain/time';
 
 import { createAlerts } from '../../app/src/alerts/createAlerts.js';
@@ -9,8 +8,7 @@ import { createFeedGateway } from '../../app/src/alerts/feedGateway.js';
 import { selectNotifications, selectUnreadIds } from '../../app/src/store/inboxSlice.js';
 import { CACHE_PREFIX } from '../../app/src/sync/storageKeys.js';
 import { createPollingGateway } from '../../dev/app/pollingGateway.js';
-import { readBody } from '../support/apiClient.js';
-import { checkIn, updateTask } from '../support/stock.js';
+import { addComment, checkIn, updateTask } from '../support/stock.js';
 import { addMember } from '../support/team.js';
 import { setUpDeviceTests } from './support/device.js';
 
@@ -74,9 +72,9 @@ for (const [name, createPushGateway] of Object.entries(GATEWAYS)) {
   test(`${name} gateway: a topic that is off shows no banner`, async () => {
     const { admin, sales, device, waitForTitle } = await startNotifiedDevice(createPushGateway);
     await device.alerts.setTopicEnabled('arrivals', false);
-    const { id } = await checkIn(sales, { vrm: 'AB12CDE' });
+    const vehicle = await checkIn(sales, { vrm: 'AB12CDE' });
     await device.syncNow();
-    await readBody(sales.post(`/vehicles/${id}/comments`, { text: 'Look', mentions: [admin.id] }));
+    await addComment(sales, vehicle, 'Look', [admin.id]);
 
     const title = 'You were mentioned: AB12CDE';
     assert.deepEqual(await waitForTitle(title), [title]);

@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { createApiClient } from '../../app/src/services/apiClient.js';
 
 /** Makes one request to a loopback server that answers with `handleRequest`. */
-const requestFrom = async (handleRequest, config = {}) => {
+const sendRequest = async (handleRequest, config = {}) => {
   const server = createServer(handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');
   try {
@@ -18,15 +18,15 @@ const requestFrom = async (handleRequest, config = {}) => {
   }
 };
 
-const answerWith = (status, contentType, body) => (_request, response) =>
+const createHandler = (status, contentType, body) => (_request, response) =>
   response.writeHead(status, { 'Content-Type': contentType }).end(body);
 
 const REFUSAL = { code: 'key_in_use', message: 'Key 14 is on AB12CDE', stage: 'sold' };
 
 for (const responseType of ['json', 'arraybuffer']) {
   test(`a refusal of a request for ${responseType} becomes a KeyrailError`, async () => {
-    const handleRequest = answerWith(409, 'application/json', JSON.stringify(REFUSAL));
-    await assert.rejects(requestFrom(handleRequest, { responseType }), {
+    const handleRequest = createHandler(409, 'application/json', JSON.stringify(REFUSAL));
+    await assert.rejects(sendRequest(handleRequest, { responseType }), {
       name: 'KeyrailError',
       status: 409,
       code: REFUSAL.code,
@@ -38,20 +38,20 @@ for (const responseType of ['json', 'arraybuffer']) {
 
 for (const status of [200, 401, 403, 404, 502]) {
   test(`a captive portal’s or proxy’s ${status} page is a network error`, async () => {
-    const handleRequest = answerWith(status, 'text/html', '<h1>Welcome to guest Wi-Fi</h1>');
-    await assert.rejects(requestFrom(handleRequest), { name: 'NetworkError', code: 'unreachable' });
+    const handleRequest = createHandler(status, 'text/html', '<h1>Welcome to guest Wi-Fi</h1>');
+    await assert.rejects(sendRequest(handleRequest), { name: 'NetworkError', code: 'unreachable' });
   });
 }
 
 test('a proxy’s 413 page is a refusal, since sending the file again cannot succeed', async () => {
-  await assert.rejects(requestFrom(answerWith(413, 'text/html', 'Too large')), {
+  await assert.rejects(sendRequest(createHandler(413, 'text/html', 'Too large')), {
     code: 'too_large',
   });
 });
 
 test('a request that is never answered times out', async () => {
   await assert.rejects(
-    requestFrom(() => {}, { timeout: 20 }),
+    sendRequest(() => {}, { timeout: 20 }),
     { name: 'NetworkError', code: 'timeout' },
   );
 });

@@ -10,15 +10,15 @@ import { setUpDeviceTests } from './support/device.js';
 
 const { server, startDevice, startAdminDevice } = await setUpDeviceTests();
 
-const CLOCK_ERRORS = {
+const CLOCK_SKEWS_MS = {
   'correct clocks': [0, 0],
   'the earlier device a day fast': [DAY_MS, 0],
   'the later device a day slow': [0, -DAY_MS],
 };
 
 /** Relaunched offline, so that only the stored offset can correct its clock. */
-const startOfflineDevice = async (user, clockErrorMs) => {
-  const getDeviceTime = () => server.clock.now().getTime() + clockErrorMs;
+const startOfflineDevice = async (user, clockSkewMs) => {
+  const getDeviceTime = () => server.clock.now().getTime() + clockSkewMs;
   const device = await startDevice(user, { services: { getDeviceTime } });
   await device.goOffline();
   await device.launch();
@@ -26,11 +26,11 @@ const startOfflineDevice = async (user, clockErrorMs) => {
 };
 
 /** Two people edit one car five hours apart. The edit that was made later is sent first. */
-const editConcurrently = async (clockErrors, earlierFields, laterFields) => {
+const editConcurrently = async (clockSkewsMs, earlierFields, laterFields) => {
   const team = await createWorkspace(server);
   const vehicle = await checkIn(team.admin, { colour: 'Red', model: 'Ka' });
-  const earlierDevice = await startOfflineDevice(team.admin, clockErrors[0]);
-  const laterDevice = await startOfflineDevice(await addMember(server, team), clockErrors[1]);
+  const earlierDevice = await startOfflineDevice(team.admin, clockSkewsMs[0]);
+  const laterDevice = await startOfflineDevice(await addMember(server, team), clockSkewsMs[1]);
 
   await earlierDevice.submit('editVehicle', vehicle, earlierFields);
   server.clock.advanceBy(5 * HOUR_MS);
@@ -45,10 +45,10 @@ const editConcurrently = async (clockErrors, earlierFields, laterFields) => {
   return { vehicle: earlierDevice.select(selectVehicle, vehicle.id), edits };
 };
 
-for (const [description, clockErrors] of Object.entries(CLOCK_ERRORS)) {
+for (const [description, clockSkewsMs] of Object.entries(CLOCK_SKEWS_MS)) {
   test(`edits to different fields both stand, with ${description}`, async () => {
     const { vehicle } = await editConcurrently(
-      clockErrors,
+      clockSkewsMs,
       { colour: 'Blue' },
       { model: 'Fiesta' },
     );
@@ -57,7 +57,7 @@ for (const [description, clockErrors] of Object.entries(CLOCK_ERRORS)) {
 
   test(`the edit made later wins and history has both, with ${description}`, async () => {
     const { vehicle, edits } = await editConcurrently(
-      clockErrors,
+      clockSkewsMs,
       { colour: 'Blue' },
       { colour: 'Green' },
     );
@@ -71,13 +71,13 @@ for (const [description, clockErrors] of Object.entries(CLOCK_ERRORS)) {
 }
 
 test('a device’s own edits keep their order when its clock is put back between them', async () => {
-  let clockErrorMs = 0;
-  const services = { getDeviceTime: () => Date.now() + clockErrorMs };
+  let clockSkewMs = 0;
+  const services = { getDeviceTime: () => Date.now() + clockSkewMs };
   const { admin, device } = await startAdminDevice({ services });
   await device.goOffline();
   const vehicle = await device.checkIn();
   await device.submit('editVehicle', vehicle, { colour: 'Blue' });
-  clockErrorMs = -HOUR_MS;
+  clockSkewMs = -HOUR_MS;
   await device.launch();
   await device.submit('editVehicle', vehicle, { colour: 'Green' });
 

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-
 import { KeyrailError } from '@keyrail/domain/errors';
 
 import { selectUnsentCount } from '../../app/src/store/outboxSelectors.js';
@@ -11,8 +10,7 @@ import {
   selectVehicles,
 } from '../../app/src/store/vehicleSelectors.js';
 import { UNSENT_PREFIX } from '../../app/src/sync/storageKeys.js';
-import { readBody } from '../support/apiClient.js';
-import { checkIn, finishTasks, readHistory, readVehicle } from '../support/stock.js';
+import { checkIn, finishTasks, listVehicles, readHistory, readVehicle } from '../support/stock.js';
 import { setUpDeviceTests } from './support/device.js';
 import { dropReply, dropRequest, isWrite } from './support/network.js';
 
@@ -68,7 +66,7 @@ test('a lost reply leaves one car, one history entry and one copy of each photo'
   await device.waitUntilSynced();
 
   assert.equal(device.network.requests.filter(isWrite).length, 6);
-  assert.equal((await readBody(admin.get('/vehicles'))).vehicles.length, 1);
+  assert.equal((await listVehicles(admin)).length, 1);
   assert.equal((await readVehicle(admin, vehicle)).photos.length, 2);
   const eventTypes = (await readHistory(admin, vehicle)).map(({ type }) => type);
   assert.deepEqual(eventTypes, ['photo_added', 'photo_added', 'checked_in']);

@@ -6,10 +6,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 
+import { JPEG_CONTENT } from '../support/photos.js';
 import { readVehicle } from '../support/stock.js';
 import { setUpDeviceTests } from './support/device.js';
 import { Paths } from './support/expoFileSystem.js';
-import { PHOTO_CONTENT, PHOTO_PICKER } from './support/platform.js';
+import { PHOTO_PICKER } from './support/platform.js';
 
 register('./support/expoFileSystem.js', import.meta.url);
 const { photoFiles } = await import('../../app/src/services/photoFiles.js');
@@ -24,13 +25,13 @@ const readUploadPart = async (fileName) => {
 
 const createResizer = (cacheDirectory) => async () => {
   const uri = path.join(cacheDirectory, `${randomUUID()}.jpg`);
-  await writeFile(uri, PHOTO_CONTENT);
+  await writeFile(uri, JPEG_CONTENT);
   return PHOTO_PICKER.resizePhoto(uri);
 };
 
-test('queued photos upload after the cache directory is emptied and the documents directory moves', async (t) => {
+test('queued photos upload after the cache directory is emptied and the documents directory moves', async (context) => {
   const rootDirectory = await mkdtemp(path.join(tmpdir(), 'keyrail-phone-'));
-  t.after(() => rm(rootDirectory, { recursive: true }));
+  context.after(() => rm(rootDirectory, { recursive: true }));
   const cacheDirectory = path.join(rootDirectory, 'cache');
   const movedDirectory = path.join(rootDirectory, 'documents-after-update');
   Paths.document = path.join(rootDirectory, 'documents');

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-
 import { DAY_MS } from '@keyrail/domain/time';
 
 import { selectDraft } from '../../app/src/store/draftSlice.js';
 import { selectUnsentCount } from '../../app/src/store/outboxSelectors.js';
 import { selectVehicle, selectVehiclePhotos } from '../../app/src/store/vehicleSelectors.js';
 import { deleteOrphanedPhotos } from '../../app/src/sync/photoStorage.js';
+import { JPEG_CONTENT } from '../support/photos.js';
 import { readVehicle } from '../support/stock.js';
 import { setUpDeviceTests } from './support/device.js';
-import { PHOTO_CONTENT, PHOTO_PICKER } from './support/platform.js';
+import { PHOTO_PICKER } from './support/platform.js';
 
 const { startAdminDevice } = await setUpDeviceTests();
 
@@ -74,7 +74,7 @@ test('a refused photo fails alone, and a retry uploads it', async () => {
   const failedPhoto = device
     .select(selectVehiclePhotos, vehicle.id)
     .find(({ uploadState }) => uploadState === 'failed');
-  device.platform.files.set(fileName, PHOTO_CONTENT);
+  device.platform.files.set(fileName, JPEG_CONTENT);
   await device.fixes.retryPhoto(failedPhoto);
   await device.waitUntilSynced();
 

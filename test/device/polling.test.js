@@ -9,8 +9,7 @@ import {
   selectVehicleEvents,
   selectVehicles,
 } from '../../app/src/store/vehicleSelectors.js';
-import { readBody } from '../support/apiClient.js';
-import { checkIn, updateVehicle } from '../support/stock.js';
+import { addComment, checkIn, updateVehicle } from '../support/stock.js';
 import { setUpDeviceTests } from './support/device.js';
 
 const { startDevice, startAdminDevice } = await setUpDeviceTests();
@@ -131,8 +130,7 @@ test('an archived car is fetched on demand, and stays off the board', async () =
 test('older history is paged in, and a refresh keeps it', async () => {
   const { admin, device } = await startAdminDevice();
   const { id } = await checkIn(admin);
-  for (const text of ['One', 'Two'])
-    await readBody(admin.post(`/vehicles/${id}/comments`, { text }));
+  for (const text of ['One', 'Two']) await addComment(admin, { id }, text);
   device.network.intercept = (config, send) => {
     if (config.url.endsWith('/history')) config.params.limit = 2;
     return send();

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
-
 import { DAY_MS } from '@keyrail/domain/time';
 
 import { selectDraft } from '../../app/src/store/draftSlice.js';
@@ -9,7 +8,6 @@ import { selectSession, selectUserId } from '../../app/src/store/sessionSlice.js
 import { selectMemberNameGetter, selectRole } from '../../app/src/store/teamSelectors.js';
 import { selectVehicle, selectVehicles } from '../../app/src/store/vehicleSelectors.js';
 import { CACHE_PREFIX } from '../../app/src/sync/storageKeys.js';
-import { readBody } from '../support/apiClient.js';
 import { checkIn, readVehicle } from '../support/stock.js';
 import {
   addMember,
@@ -18,6 +16,7 @@ import {
   createWorkspace,
   decideApproval,
   signIn,
+  updateMember,
 } from '../support/team.js';
 import { setUpDeviceTests } from './support/device.js';
 import { dropRequest } from './support/network.js';
@@ -102,7 +101,7 @@ test('unsent work is neither shown nor sent under another account', async () => 
 
 test('a suspended author’s device drops its stock, and sends its work on reinstatement', async () => {
   const { admin, author, device, vehicle } = await queueWorkOffline();
-  await readBody(admin.patch(`/members/${author.id}`, { state: 'suspended' }));
+  await updateMember(admin, author, { state: 'suspended' });
   await device.goOnline();
   await device.waitForStatus('suspended');
   await device.syncNow();
@@ -114,7 +113,7 @@ test('a suspended author’s device drops its stock, and sends its work on reins
   );
   assert.deepEqual([device.select(selectUnsentCount), device.select(selectProblemCount)], [2, 0]);
 
-  await readBody(admin.patch(`/members/${author.id}`, { state: 'active' }));
+  await updateMember(admin, author, { state: 'active' });
   await device.waitUntilSynced();
   await assertArrivedFromAuthor(author, vehicle);
 });

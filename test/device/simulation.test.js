@@ -33,8 +33,8 @@ const getCachedFields = ({ fieldTimes, areNotesMissing, ...fields }) => fields;
 const getLastValue = (writes, field) =>
   writes.findLast(({ fields }) => field in fields)?.fields[field];
 
-test('every device converges on the server’s stock', (t) => {
-  t.diagnostic(
+test('every device converges on the server’s stock', (context) => {
+  context.diagnostic(
     JSON.stringify({ writes: WRITE_COUNT, vehicles: records.length, ...simulation.counts }),
   );
   const expectedVehicles = records.map(({ vehicle }) => getCachedFields(vehicle));

@@ -12,8 +12,8 @@ import {
   selectVehicles,
 } from '../../app/src/store/vehicleSelectors.js';
 import { CACHE_PREFIX, UNSENT_PREFIX } from '../../app/src/sync/storageKeys.js';
+import { addPhoto } from '../support/photos.js';
 import {
-  addPhoto,
   checkIn,
   createVehicleBatch,
   finishTasks,

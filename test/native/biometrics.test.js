@@ -3,9 +3,9 @@ import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 
 import { ARRIVAL_BANNER, ARRIVED_VEHICLE } from './support/arrival.js';
+import { pressButton } from './support/controls.js';
 import { notificationCenter } from './support/notificationCenter.js';
 import { renderApp } from './support/renderApp.js';
-import { pressButton } from './support/vehicleForm.js';
 
 const PASSED = { success: true };
 const CANCELLED = { success: false, error: 'user_cancel' };
@@ -19,7 +19,7 @@ const findToggle = () => screen.findByLabelText('Biometric unlock');
 
 const launchApp = (options) => renderApp({ vehicles: [ARRIVED_VEHICLE], ...options });
 
-const turnOnAndQuit = async () => {
+const enableBiometricsAndCloseApp = async () => {
   await launchApp();
   await pressButton(/^Use (Touch ID|fingerprint)$/);
   await screen.unmountAsync();
@@ -54,7 +54,7 @@ test('acceptance check 11: a relaunch prompts, and cancelling shows the email si
 });
 
 test('the token is not read and no stock shows until the prompt is passed', async () => {
-  await turnOnAndQuit();
+  await enableBiometricsAndCloseApp();
   const answerPrompt = holdPrompt();
 
   await launchApp();
@@ -66,7 +66,7 @@ test('the token is not read and no stock shows until the prompt is passed', asyn
 });
 
 test('"Use email instead" leads to sign-in, which offers the prompt again', async () => {
-  await turnOnAndQuit();
+  await enableBiometricsAndCloseApp();
   holdPrompt();
   await launchApp();
 
@@ -77,7 +77,7 @@ test('"Use email instead" leads to sign-in, which offers the prompt again', asyn
 });
 
 test('a banner tapped behind the prompt opens its vehicle after the unlock', async () => {
-  await turnOnAndQuit();
+  await enableBiometricsAndCloseApp();
   const answerPrompt = holdPrompt();
   notificationCenter.tapBanner(ARRIVAL_BANNER);
   await launchApp();

@@ -1,14 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import CheckInScreen from '../../app/src/screens/checkIn/CheckInScreen.js';
 import { buildVehicle } from '../support/vehicleCommands.js';
+import { fillFields, pressButton, pressRadio } from './support/controls.js';
+import { createDeferredHandler } from './support/fakeApi.js';
 import { renderApp, renderScreen } from './support/renderApp.js';
-import { createDeferredHandler, fillFields, pressButton } from './support/vehicleForm.js';
 
 const VIN = 'WF0AXXGCHAKK47291';
-
-const chooseTab = (name) => fireEventAsync.press(screen.getByRole('radio', { name }));
 
 const lookUpVrm = async (handler) => {
   await renderScreen(CheckInScreen, { handlers: { 'GET /lookup/vrm/AB12CDE': handler } });
@@ -29,7 +28,7 @@ test('a lookup by VIN fills the registration', async () => {
   const handlers = { [`GET /lookup/vin/${VIN}`]: () => ({ vrm: 'AB12CDE', make: 'FORD' }) };
   await renderScreen(CheckInScreen, { handlers });
 
-  await chooseTab('VIN');
+  await pressRadio('VIN');
   await fillFields({ VIN });
   await pressButton('Look up');
 
@@ -64,7 +63,7 @@ test('a lookup that answers after the save does not fill the next check-in', asy
 
 test('a matching last six warns and still saves', async () => {
   await renderScreen(CheckInScreen, { vehicles: [buildVehicle({ vin: VIN })] });
-  await chooseTab('New car (last six)');
+  await pressRadio('New car (last six)');
 
   await fillFields({ 'Last six': 'k47291', Mileage: '12' });
   expect(screen.getByText('A car in stock has the same last six')).toBeOnTheScreen();

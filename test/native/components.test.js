@@ -13,9 +13,8 @@ import { useAction } from '../../app/src/hooks/useAction.js';
 import { getBreakpoint } from '../../app/src/hooks/useBreakpoint.js';
 import { getInitials } from '../../app/src/utils/initials.js';
 import { showToast } from '../../app/src/utils/toast.js';
+import { fillFields, pressButton } from './support/controls.js';
 import { renderScreen } from './support/renderApp.js';
-
-const pressButton = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 
 test('a button with a disabledReason is disabled and shows the reason', async () => {
   await renderScreen(() => <Button label="Edit" disabledReason="Only sales can edit." />);
@@ -83,7 +82,7 @@ test('a long option list is filtered by its search field', async () => {
   }));
   await renderScreen(() => <OptionPicker title="Location" options={options} value={null} />);
 
-  await fireEventAsync.changeText(screen.getByLabelText('Search'), 'bay 7');
+  await fillFields({ Search: 'bay 7' });
 
   expect(screen.getByRole('radio')).toHaveTextContent('Bay 7');
 });

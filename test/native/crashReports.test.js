@@ -1,9 +1,10 @@
 import { KeyrailError } from '@keyrail/domain/errors';
 import * as Sentry from '@sentry/react-native';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createCrashReporter } from '../../app/src/services/crashReporter.js';
 import { ACTORS } from '../support/vehicleCommands.js';
+import { fillFields, pressButton } from './support/controls.js';
 import { renderApp } from './support/renderApp.js';
 
 const DSN = 'http://public@127.0.0.1/1';
@@ -47,8 +48,8 @@ test('a report after a failed lookup has the user id, and no e-mail, token, mark
     services: createCrashReporter(DSN),
     handlers: { 'GET /lookup/vrm/AB12CDE': failLookup },
   });
-  await fireEventAsync.changeText(await screen.findByLabelText('Registration'), 'AB12 CDE');
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Look up' }));
+  await fillFields({ Registration: 'AB12 CDE' });
+  await pressButton('Look up');
   await screen.findAllByText(message);
 
   reportError(lookupError);
@@ -68,7 +69,7 @@ test('the error boundary reports a crash and offers a way back', async () => {
   expect(event.exception.values).toMatchObject([{ type: 'TypeError', value: 'Render failed' }]);
 
   SignInExtras.mockImplementation(() => null);
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByLabelText('Work email')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildVehicle, moveToStage } from '../support/vehicleCommands.js';
+import { fillFields, pressButton } from './support/controls.js';
 import { renderApp } from './support/renderApp.js';
-import { fillFields, pressButton } from './support/vehicleForm.js';
 
 const openEditScreen = (vehicle = buildVehicle()) =>
   renderApp({ role: 'sales', vehicles: [vehicle], path: `/stock/${vehicle.id}/edit` });

@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { ACTORS, buildVehicle, runCommands } from '../support/vehicleCommands.js';
+import { fillFields } from './support/controls.js';
 import { renderApp } from './support/renderApp.js';
 
 const VEHICLE = runCommands(buildVehicle({ keyNumber: '14' }), [
@@ -37,7 +38,7 @@ test('a reservation defaults to noon tomorrow', async () => {
 test('closing a comment asks before its text is discarded', async () => {
   await renderApp({ path: `/stock/${VEHICLE.id}`, vehicles: [VEHICLE] });
   await pressText('Add a comment');
-  await fireEventAsync.changeText(screen.getByLabelText('Comment'), 'Needs mats');
+  await fillFields({ Comment: 'Needs mats' });
 
   await fireEventAsync.press(screen.getByLabelText('Close'));
 

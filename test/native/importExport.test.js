@@ -1,11 +1,12 @@
 import { KeyrailError } from '@keyrail/domain/errors';
 import { SPREADSHEET_LIMITS } from '@keyrail/domain/spreadsheets';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import ExportSheet from '../../app/src/components/export/ExportSheet.js';
 import ImportScreen from '../../app/src/screens/import/ImportScreen.js';
 import { NetworkError } from '../../app/src/services/apiClient.js';
 import { buildVehicle } from '../support/vehicleCommands.js';
+import { pressButton } from './support/controls.js';
 import { renderScreen } from './support/renderApp.js';
 
 const REPORT = {
@@ -25,16 +26,13 @@ const REPORT = {
   skippedRowsCsv: 'Line,Why it was skipped,Reg',
 };
 
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
-
-/** Opens the Import screen and chooses a file, to which the server gives `answerImport()`. */
-const chooseFile = async ({ answerImport = () => REPORT, size = 100, viewport } = {}) => {
+/** Opens the Import screen and chooses a file, whose upload `handleImport` handles. */
+const chooseFile = async ({ handleImport = () => REPORT, size = 100, viewport } = {}) => {
   const documents = {
     pickDocument: async () => ({ name: 'stock.csv', size, readUploadPart: async () => 'Reg' }),
     saveDocument: jest.fn(),
   };
-  const handlers = { 'POST /imports': answerImport };
+  const handlers = { 'POST /imports': handleImport };
   await renderScreen(ImportScreen, { viewport, handlers, services: { documents } });
   await pressButton('Choose a file');
   return documents;
@@ -60,7 +58,7 @@ test('the summary hands over the skipped rows', async () => {
 
 test('a refused file shows its cause', async () => {
   await chooseFile({
-    answerImport: jest
+    handleImport: jest
       .fn()
       .mockRejectedValue(new KeyrailError(400, 'empty_file', 'This file is empty.')),
   });
@@ -69,25 +67,25 @@ test('a refused file shows its cause', async () => {
 });
 
 test('a file over the limit is refused without being sent', async () => {
-  const answerImport = jest.fn();
-  await chooseFile({ answerImport, size: SPREADSHEET_LIMITS.fileBytes + 1 });
+  const handleImport = jest.fn();
+  await chooseFile({ handleImport, size: SPREADSHEET_LIMITS.fileBytes + 1 });
 
   expect(await screen.findByText(/limit of 20 MB/)).toBeOnTheScreen();
-  expect(answerImport).not.toHaveBeenCalled();
+  expect(handleImport).not.toHaveBeenCalled();
 });
 
 test('an import that loses its connection is retried with the same Idempotency-Key', async () => {
-  const answerImport = jest.fn().mockResolvedValue(REPORT);
-  await chooseFile({ answerImport });
+  const handleImport = jest.fn().mockResolvedValue(REPORT);
+  await chooseFile({ handleImport });
   await screen.findByText('AB12 CDE');
-  answerImport.mockRejectedValueOnce(new NetworkError('timeout'));
+  handleImport.mockRejectedValueOnce(new NetworkError('timeout'));
 
   await pressButton('Import 1 car');
   await screen.findByText(/needs a connection/);
   await pressButton('Import 1 car');
   await screen.findByText('1 car imported');
 
-  const [firstKey, secondKey] = answerImport.mock.calls
+  const [firstKey, secondKey] = handleImport.mock.calls
     .slice(1)
     .map(([{ headers }]) => headers['Idempotency-Key']);
   expect([firstKey, secondKey]).toEqual([expect.any(String), firstKey]);
@@ -95,15 +93,15 @@ test('an import that loses its connection is retried with the same Idempotency-K
 
 test('the export sheet fetches the filtered board and hands over the file', async () => {
   const saveDocument = jest.fn(async () => {});
-  const answerExport = jest.fn(() => Uint8Array.of(80, 75).buffer);
+  const handleExport = jest.fn(() => Uint8Array.of(80, 75).buffer);
   await renderScreen(() => <ExportSheet filter="no_key" query="ford" onClose={jest.fn()} />, {
-    handlers: { 'GET /exports/stock.xlsx': answerExport },
+    handlers: { 'GET /exports/stock.xlsx': handleExport },
     services: { documents: { saveDocument } },
   });
 
   await pressButton(/Excel workbook/);
 
   await waitFor(() => expect(saveDocument).toHaveBeenCalled());
-  expect(answerExport.mock.calls[0][0].params).toEqual({ filter: 'no_key', q: 'ford' });
+  expect(handleExport.mock.calls[0][0].params).toEqual({ filter: 'no_key', q: 'ford' });
   expect([...saveDocument.mock.calls[0][0].content]).toEqual([80, 75]);
 });

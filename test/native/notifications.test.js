@@ -6,6 +6,7 @@ import { Switch } from 'react-native';
 
 import { defineBackgroundAlerts } from '../../app/src/alerts/backgroundAlerts.js';
 import { ARRIVAL_BANNER, ARRIVED_VEHICLE, readArrivalFeed } from './support/arrival.js';
+import { findButton, pressButton } from './support/controls.js';
 import { createFakeApi } from './support/fakeApi.js';
 import { notificationCenter } from './support/notificationCenter.js';
 import { renderApp } from './support/renderApp.js';
@@ -56,7 +57,7 @@ test('with permission denied, an alert reaches the inbox and shows no banner', a
   notificationCenter.permission = 'denied';
   await launchWithArrival();
 
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Inbox, 1 unread' }));
+  await pressButton('Inbox, 1 unread');
 
   expect(await screen.findByText(ARRIVAL_BANNER.title)).toBeOnTheScreen();
   expect(notificationCenter.banners).toEqual([]);
@@ -65,7 +66,7 @@ test('with permission denied, an alert reaches the inbox and shows no banner', a
 test('permission is requested only after the explanation is accepted', async () => {
   notificationCenter.permission = 'undetermined';
   await renderApp();
-  const acceptButton = await screen.findByRole('button', { name: 'Turn on notifications' });
+  const acceptButton = await findButton('Turn on notifications');
   expect(notificationCenter.permission).toBe('undetermined');
 
   await fireEventAsync.press(acceptButton);
@@ -115,7 +116,7 @@ test('signing out dismisses the banners', async () => {
   await launchWithArrival({ path: '/settings' });
   await waitFor(() => expect(notificationCenter.banners).toHaveLength(1));
 
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   await waitFor(() => expect(notificationCenter.banners).toEqual([]));
 });

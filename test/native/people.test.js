@@ -1,5 +1,5 @@
 import { createAlreadyDecidedError } from '@keyrail/domain/commands/approval';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import ApprovalsScreen from '../../app/src/screens/approvals/ApprovalsScreen.js';
@@ -12,9 +12,9 @@ import {
   buildVehicle,
   runCommands,
 } from '../support/vehicleCommands.js';
+import { fillFields, pressButton, pressRadio } from './support/controls.js';
 import { buildMember, WORKSPACE } from './support/fakeApi.js';
 import { renderApp, renderScreen } from './support/renderApp.js';
-import { fillFields, pressButton } from './support/vehicleForm.js';
 
 const NO_MEMBERSHIP = { membership: null, workspace: null };
 const JOINER = buildMember('sales', { id: 'joiner', displayName: 'Jo Joiner', state: 'pending' });
@@ -30,8 +30,6 @@ const JOIN_REQUEST = {
 const createHandler = () => jest.fn(() => ({}));
 
 const getSentData = (handler) => handler.mock.calls[0][0].data;
-
-const selectRole = (name) => fireEventAsync.press(screen.getByRole('radio', { name }));
 
 describe('before the stock board', () => {
   test.each([
@@ -87,7 +85,7 @@ describe('Team', () => {
     await renderScreen(TeamScreen, { handlers });
 
     await pressButton(/Sales One/);
-    await selectRole('Prep');
+    await pressRadio('Prep');
     await pressButton('Valet');
     await pressButton('Save');
 
@@ -171,7 +169,7 @@ describe('Approvals', () => {
     const handlers = { [`POST /approvals/${JOIN_REQUEST.id}/decision`]: decideApproval };
     await renderJoinRequest('admin', { handlers });
 
-    await selectRole('Prep');
+    await pressRadio('Prep');
     await pressButton('Bodywork');
     await pressButton('Approve');
 

@@ -1,11 +1,12 @@
 import { KeyrailError } from '@keyrail/domain/errors';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import CheckInScreen from '../../app/src/screens/checkIn/CheckInScreen.js';
 import { NetworkError } from '../../app/src/services/apiClient.js';
+import { fillFields, findButton, pressButton, pressRadio } from './support/controls.js';
+import { createDeferredHandler } from './support/fakeApi.js';
 import { renderScreen } from './support/renderApp.js';
-import { createDeferredHandler, fillFields, pressButton } from './support/vehicleForm.js';
 
 const PLATE_READING = { text: 'AB12COE', candidates: ['AB12COE', 'AB12CDE'] };
 
@@ -46,7 +47,7 @@ test('choosing another reading fills the field and looks it up', async () => {
 
 test('a new car takes its last six from the VIN label', async () => {
   await renderCheckIn(() => ({ text: 'WF0AXXGCHAKK47291', candidates: ['WF0AXXGCHAKK47291'] }));
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'New car (last six)' }));
+  await pressRadio('New car (last six)');
 
   await pressButton('Scan the VIN');
 
@@ -62,7 +63,7 @@ test('a slow reading is offered as chips and leaves typed text alone', async () 
 
   await act(async () => ocr.respond(PLATE_READING));
 
-  expect(await screen.findByRole('button', { name: 'AB12 COE' })).toBeOnTheScreen();
+  expect(await findButton('AB12 COE')).toBeOnTheScreen();
   expect(screen.getByLabelText('Registration')).toHaveDisplayValue('AB1');
 });
 

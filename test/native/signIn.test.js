@@ -1,16 +1,13 @@
 import { KeyrailError } from '@keyrail/domain/errors';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { fillFields, findButton, pressButton } from './support/controls.js';
 import { renderApp } from './support/renderApp.js';
-
-const pressButton = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
-
-const enterCode = (code) => fireEventAsync.changeText(screen.getByLabelText('Sign-in code'), code);
 
 const submitEmail = async (email, handlers) => {
   await renderApp({ token: null, handlers });
-  await fireEventAsync.changeText(screen.getByLabelText('Work email'), email);
+  await fillFields({ 'Work email': email });
   await pressButton('Email me a code');
 };
 
@@ -39,9 +36,9 @@ test('a pasted code signs in without another tap', async () => {
   const verifyCode = jest.fn(() => ({ token: 'token' }));
   await openCodeForm({ 'POST /auth/verify': verifyCode });
 
-  await enterCode('123 456');
+  await fillFields({ 'Sign-in code': '123 456' });
 
-  expect(await screen.findByRole('button', { name: 'Open menu' })).toBeOnTheScreen();
+  expect(await findButton('Open menu')).toBeOnTheScreen();
   expect(verifyCode.mock.calls[0][0].data).toEqual({ email: 'admin@example.com', code: '123456' });
 });
 
@@ -49,7 +46,7 @@ test('a refused code shows the message of the server', async () => {
   const refusal = new KeyrailError(401, 'invalid_code', 'That code is wrong.');
   await openCodeForm({ 'POST /auth/verify': () => Promise.reject(refusal) });
 
-  await enterCode('000000');
+  await fillFields({ 'Sign-in code': '000000' });
 
   expect(await screen.findByRole('alert')).toHaveTextContent('That code is wrong.');
 });

@@ -1,6 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildVehicle } from '../support/vehicleCommands.js';
+import { fillFields } from './support/controls.js';
 import { renderApp } from './support/renderApp.js';
 
 const VEHICLES = [
@@ -18,7 +19,7 @@ test('typing a key number leaves only the matching row', async () => {
   await renderApp({ path: '/stock', vehicles: VEHICLES });
   await screen.findByText('K47291');
 
-  await fireEventAsync.changeText(screen.getByLabelText('Search stock'), '14');
+  await fillFields({ 'Search stock': '14' });
 
   expect(screen.getByTestId('vehicle-row')).toHaveTextContent(/AB12 CDE.*Ford Fiesta/);
 });

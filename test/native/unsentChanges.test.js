@@ -1,8 +1,8 @@
 import { createConflictError } from '@keyrail/domain/errors';
 import { screen } from '@testing-library/react-native';
 
+import { fillFields, pressButton } from './support/controls.js';
 import { renderApp } from './support/renderApp.js';
-import { fillFields, pressButton } from './support/vehicleForm.js';
 
 const REFUSAL_MESSAGE = 'Key 14 is on AB12CDE';
 

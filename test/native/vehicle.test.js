@@ -1,5 +1,5 @@
 import { KeyrailError } from '@keyrail/domain/errors';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import VehicleScreen from '../../app/src/screens/vehicle/VehicleScreen.js';
@@ -12,13 +12,8 @@ import {
   moveToStage,
   runCommand,
 } from '../support/vehicleCommands.js';
+import { findButton, pressButton, pressRadio } from './support/controls.js';
 import { renderScreen } from './support/renderApp.js';
-
-const findButton = (name) => screen.findByRole('button', { name });
-
-const pressButton = async (name) => fireEventAsync.press(await findButton(name));
-
-const pressRadio = (name) => fireEventAsync.press(screen.getByRole('radio', { name }));
 
 const renderVehicle = (vehicle, options) =>
   renderScreen(VehicleScreen, {

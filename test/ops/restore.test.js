@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { after, test } from 'node:test';
+
 import { createApiClient, readBody } from '../support/apiClient.js';
 import { readFeed } from '../support/feed.js';
 import { createOwnedDatabase } from '../support/ownedDatabase.js';
-import { addPhoto, checkIn, listIds, readVehicle } from '../support/stock.js';
+import { addPhoto } from '../support/photos.js';
+import { checkIn, listIds, readVehicle } from '../support/stock.js';
 import { createTeam, createWorkspace } from '../support/team.js';
 import { startTestServer } from '../support/testServer.js';
 

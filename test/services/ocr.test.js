@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-
 import sharp from 'sharp';
 
 import { createOcr, MAX_PENDING_COUNT } from '../../server/src/services/ocr/createOcr.js';
@@ -14,7 +13,7 @@ import {
   renderPhoto,
 } from '../support/ocr/photos.js';
 import { drawText } from '../support/ocr/strokeFont.js';
-import { createImage } from '../support/stock.js';
+import { createImage } from '../support/photos.js';
 
 const VIN = 'WF0AXXGCHAKK47291';
 const NO_READING = { text: null, candidates: [] };

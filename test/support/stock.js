@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { TASK_TYPES } from '@keyrail/domain/constants';
 import { parseCommandFields } from '@keyrail/domain/schemas/commands';
 import { buildTaskId } from '@keyrail/domain/tasks';
-import sharp from 'sharp';
+
 import { executeCommands } from '../../server/src/writes/executeCommands.js';
 import { writeAsMember } from '../../server/src/writes/transaction.js';
 import { readBody } from './apiClient.js';
@@ -14,9 +14,15 @@ export const createVrm = () => {
   return `ZZ${String(vrmCount).padStart(5, '0')}`;
 };
 
-/** Checks a vehicle in as `user`, with a unique VRM unless `fields` has one, and returns it. */
-export const checkIn = (user, fields = {}) =>
-  readBody(user.post('/vehicles', { vrm: createVrm(), mileage: 42310, ...fields }));
+/** The request that checks a vehicle in, with a unique VRM unless `fields` has one. */
+export const sendCheckIn = (user, fields = {}) =>
+  user.post('/vehicles', { vrm: createVrm(), mileage: 42310, ...fields });
+
+export const checkIn = (user, fields = {}) => readBody(sendCheckIn(user, fields));
+
+/** Like `checkIn`, as if made offline at `madeAt`: an ISO string, a Date or epoch milliseconds. */
+export const checkInAt = (user, madeAt, fields = {}) =>
+  readBody(sendCheckIn(user, fields).set('Made-At', new Date(madeAt).toISOString()));
 
 /** Creates a vehicle for each entry of `fieldSets` in one write by the team's admin. */
 export const createVehicleBatch = async (server, { workspace, admin }, fieldSets) => {
@@ -33,6 +39,12 @@ export const createVehicleBatch = async (server, { workspace, admin }, fieldSets
 };
 
 export const listIds = (records) => records.map(({ id }) => id);
+
+/** Live and archived vehicles. `query` holds the search parameters. */
+export const listVehicles = async (user, query = {}) => {
+  const { vehicles } = await readBody(user.get('/vehicles').query({ limit: 500, ...query }));
+  return vehicles;
+};
 
 export const readVehicle = (user, vehicle) => readBody(user.get(`/vehicles/${vehicle.id}`));
 
@@ -53,16 +65,15 @@ export const finishTasks = async (user, vehicle, taskTypes = TASK_TYPES) => {
   for (const taskType of taskTypes) await updateTask(user, vehicle, taskType, { status: 'done' });
 };
 
-/** A sharp pipeline for a plain image. Finish it with, for example, `.jpeg().toBuffer()`. */
-export const createImage = (width = 64, height = 48) =>
-  sharp({ create: { width, height, channels: 3, background: 'steelblue' } });
+/** A vehicle that the team's sales member checked in and its prep member finished. */
+export const checkInAndPrepare = async ({ sales, prep }, fields = {}) => {
+  const vehicle = await checkIn(sales, fields);
+  await finishTasks(prep, vehicle);
+  return vehicle;
+};
 
-/** The request that uploads `content`. `fields` are the other multipart fields. */
-export const uploadPhoto = (user, vehicle, content, fields = {}) =>
-  user
-    .post('/photos')
-    .field({ vehicleId: vehicle.id, ...fields })
-    .attach('photo', content, 'photo.jpg');
+export const takeKey = (user, vehicle) =>
+  readBody(user.put(`/vehicles/${vehicle.id}/key-holder`, { holderId: user.id }));
 
-export const addPhoto = async (user, vehicle, fields = {}) =>
-  readBody(uploadPhoto(user, vehicle, await createImage().jpeg().toBuffer(), fields));
+export const addComment = (user, vehicle, text, mentions = undefined) =>
+  readBody(user.post(`/vehicles/${vehicle.id}/comments`, { text, mentions }));

@@ -51,6 +51,21 @@ export const addMember = async (server, team, options = {}) => {
   return user;
 };
 
+export const updateMember = (admin, member, changes) =>
+  readBody(admin.patch(`/members/${member.id}`, changes));
+
+export const addRejectedMember = async (server, team, { reason = 'Not known here' } = {}) => {
+  const user = await addPendingMember(server, team);
+  await decideApproval(team.admin, user.id, { state: 'rejected', reason });
+  return user;
+};
+
+export const addSuspendedMember = async (server, team, options = {}) => {
+  const user = await addMember(server, team, options);
+  await updateMember(team.admin, user, { state: 'suspended' });
+  return user;
+};
+
 /** A new workspace with a member of each role: `{ workspace, admin, manager, sales, prep }`. */
 export const createTeam = async (server, options = {}) => {
   const team = await createWorkspace(server, options);

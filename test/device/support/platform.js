@@ -2,14 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { createSerialQueue } from '../../../app/src/sync/scheduling.js';
 import { createMemoryStorage } from '../../support/memoryStorage.js';
-import { createImage } from '../../support/stock.js';
-
-export const PHOTO_CONTENT = await createImage().jpeg().toBuffer();
+import { JPEG_CONTENT } from '../../support/photos.js';
 
 const TOKEN_KEY = 'token';
 
 const createPhotoFiles = (files) => ({
-  saveFile: async (_sourceUri, fileName) => files.set(fileName, PHOTO_CONTENT),
+  saveFile: async (_sourceUri, fileName) => files.set(fileName, JPEG_CONTENT),
   readUploadPart: async (fileName) =>
     files.has(fileName) ? new File([files.get(fileName)], fileName, { type: 'image/jpeg' }) : null,
   deleteFile: async (fileName) => files.delete(fileName),

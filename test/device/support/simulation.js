@@ -13,7 +13,7 @@ const DROP_PROBABILITY = 0.08;
 const RESTART_PROBABILITY = 0.03;
 const SIGNAL_CHANGE_PROBABILITY = 0.08;
 const MAX_ONLINE_UNSENT_COUNT = 5;
-const CLOCK_ERRORS = { admin: 0, manager: DAY_MS, sales: -DAY_MS };
+const CLOCK_SKEWS_MS = { admin: 0, manager: DAY_MS, sales: -DAY_MS };
 
 /** A refusal that the device has enough information to fix. */
 const findFixableItem = (state) =>
@@ -23,7 +23,7 @@ const findFixableItem = (state) =>
 
 /** Each builder returns a command type and its fields. `label` is unique to the write. */
 const createWriteBuilders = (random) => {
-  // Drawn near the number of cars in stock, so that devices that are out of touch often clash.
+  // Drawn near the number of cars in stock, so that offline devices often conflict.
   const pickNumber = (vehicleCount) => String(random.getInteger(vehicleCount, vehicleCount + 8));
   return [
     (label, vehicleCount) => [
@@ -67,13 +67,13 @@ export const runSimulation = async ({ server, startDevice, seed, writeCount }) =
     droppedRequests: 0,
     droppedReplies: 0,
     restarts: 0,
-    keyClashes: 0,
+    keyConflicts: 0,
     duplicates: 0,
   };
   const devices = await Promise.all(
-    Object.entries(CLOCK_ERRORS).map(([role, clockErrorMs]) =>
+    Object.entries(CLOCK_SKEWS_MS).map(([role, clockSkewMs]) =>
       startDevice(team[role], {
-        services: { getDeviceTime: () => server.clock.now().getTime() + clockErrorMs },
+        services: { getDeviceTime: () => server.clock.now().getTime() + clockSkewMs },
       }),
     ),
   );
@@ -111,7 +111,7 @@ export const runSimulation = async ({ server, startDevice, seed, writeCount }) =
       for (const write of vehicleWrites)
         Object.assign(write, { vehicleId: blockingVehicle.id, isMerged: true });
     } else {
-      counts.keyClashes += 1;
+      counts.keyConflicts += 1;
       await device.fixes.changeFields(entry, { keyNumber: null });
       vehicleWrites.find((write) => write.commandId === entry.command.id).fields.keyNumber = null;
     }

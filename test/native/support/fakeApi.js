@@ -66,6 +66,15 @@ const listVehicleHandlers = (vehicle) => [
   [`GET /vehicles/${vehicle.id}/history`, () => ({ events: [], next: null })],
 ];
 
+/** A `handler` whose request stays pending until `respond(body)` is called. */
+export const createDeferredHandler = () => {
+  let respond;
+  const response = new Promise((resolve) => {
+    respond = resolve;
+  });
+  return { handler: jest.fn(() => response), respond };
+};
+
 /**
  * An API client that answers from `handlers`, keyed like "POST /auth/request". A read without a
  * handler gets a 404. A write without one fails as unreachable, so it stays in the outbox.

@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { buildTaskId } from '@keyrail/domain/tasks';
+
 import { readWholeFeed } from '../../support/feed.js';
-import { createImage, createVrm, uploadPhoto } from '../../support/stock.js';
+import { JPEG_CONTENT, uploadPhoto } from '../../support/photos.js';
+import { createVrm } from '../../support/stock.js';
 
 const WRITERS_PER_USER = 4;
 const RETRY_INTERVAL_MS = 25;
 const RETRY_TIMEOUT_MS = 60_000;
-const PHOTO = await createImage().jpeg().toBuffer();
 
 /** Retries a network error or a 503, as a device does. Any other failure is thrown. */
 const sendUntilAcknowledged = async (createRequest, onRetry = () => {}) => {
@@ -52,7 +53,7 @@ export const startWorkload = (users) => {
       const taskPath = `/tasks/${buildTaskId(id, 'valet')}`;
       await sendWrite('comment', () => user.post(`/vehicles/${id}/comments`, { text: 'Scuff' }));
       await sendWrite('task_changed', () => user.patch(taskPath, { status: 'done' }));
-      await sendWrite('photo_added', () => uploadPhoto(user, { id }, PHOTO));
+      await sendWrite('photo_added', () => uploadPhoto(user, { id }, JPEG_CONTENT));
     }
   };
 

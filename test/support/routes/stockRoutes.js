@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { buildTaskId } from '@keyrail/domain/tasks';
-import { addPhoto, checkIn, createImage, createVrm, finishTasks, updateVehicle } from '../stock.js';
+
+import { addPhoto, JPEG_CONTENT } from '../photos.js';
+import { checkIn, createVrm, finishTasks, updateVehicle } from '../stock.js';
 import { decideApproval, findApproval } from '../team.js';
 
-const PHOTO = await createImage().jpeg().toBuffer();
 const PAGE_QUERY = { limit: 10, cursor: '' };
 const PERIOD_QUERY = { weeks: 8, until: '2027-01-08' };
 const EXPORT_QUERY = { filter: 'all', q: 'ford' };
@@ -136,7 +137,7 @@ export const STOCK_ROUTES = [
   defineVehicleRoute({ route: 'POST /photos', access: 'prep', status: 201 }, ({ id }) => ({
     params: {},
     form: { vehicleId: id, id: randomUUID(), taskId: buildTaskId(id, 'mpc'), isIdentifier: false },
-    files: { photo: PHOTO },
+    files: { photo: JPEG_CONTENT },
   })),
   defineVehicleRoute({ route: 'GET /photos/:id', access: 'prep' }, createPhotoParams),
   defineVehicleRoute({ route: 'GET /photos/:id/thumbnail', access: 'prep' }, createPhotoParams),
@@ -159,7 +160,7 @@ export const STOCK_ROUTES = [
   {
     route: 'POST /ocr',
     access: 'prep',
-    createInput: () => ({ form: { kind: 'plate' }, files: { photo: PHOTO } }),
+    createInput: () => ({ form: { kind: 'plate' }, files: { photo: JPEG_CONTENT } }),
   },
   {
     route: 'POST /imports',

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+
 import { readBody } from '../apiClient.js';
-import { createImage } from '../stock.js';
+import { PNG_CONTENT, uploadLogo } from '../photos.js';
 import { addPendingMember, createEmail, findApproval } from '../team.js';
 
-const LOGO = await createImage().png().toBuffer();
 const APPROVED_MEMBER_REFUSALS = { suspended: 409, active: 409, outsider: 409 };
 
 const requestCode = async ({ anonymous, inbox }) => {
@@ -69,11 +69,15 @@ export const TEAM_ROUTES = [
     refusals: { outsider: 404 },
     needsOwnTeam: true,
     createInput: async ({ team }) => {
-      await readBody(team.admin.put('/workspace/logo').attach('logo', LOGO, 'logo.png'));
+      await uploadLogo(team.admin);
       return { query: { version: 'latest' } };
     },
   },
-  { route: 'PUT /workspace/logo', access: 'admin', createInput: () => ({ files: { logo: LOGO } }) },
+  {
+    route: 'PUT /workspace/logo',
+    access: 'admin',
+    createInput: () => ({ files: { logo: PNG_CONTENT } }),
+  },
   { route: 'DELETE /workspace/logo', access: 'admin' },
   { route: 'POST /workspace/invite-code', access: 'admin', needsOwnTeam: true },
   { route: 'GET /members', access: 'prep' },

@@ -1,0 +1,3 @@
+export const getVehicleRows = (page) => page.getByTestId('vehicle-row');
+
+export const getEmptyBoard = (page) => page.getByText('No vehicles yet – check in your first car.');
