@@ -14,7 +14,6 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'react-redux',
   'standard-navigation',
-  'uuid',
 ];
 
 const createProject = (platform) => ({

@@ -1,2 +1,2 @@
 // expo-crypto calls crypto.randomUUID, which a plain-HTTP page does not have.
-export { v4 as createId } from 'uuid';
+export { v4 as createId } from '@lukeed/uuid/secure';
