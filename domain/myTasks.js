@@ -1,15 +1,15 @@
 import { isTaskFinished } from './tasks.js';
-import { DAY_MS, compareIsoTimes, getElapsedMs } from './time.js';
+import { DAY_MS, compareIsoTimes } from './time.js';
 
 const isTaskForMember = (task, { id, role, trades }) => {
   if (task.assignee !== null) return task.assignee === id;
   return trades.includes(task.type) || (role === 'prep' && trades.length === 0);
 };
 
-const findGroupName = ({ vehicle, task }, member, now) => {
+const findGroupName = ({ vehicle, task }, member, recentSince) => {
   if (isTaskFinished(task)) {
     const isOwn = task.status === 'done' && task.statusChangedBy === member.id;
-    return isOwn && getElapsedMs(task.statusChangedAt, now) < DAY_MS ? 'done' : null;
+    return isOwn && task.statusChangedAt > recentSince ? 'done' : null;
   }
   if (!isTaskForMember(task, member)) return null;
   return vehicle.neededBy === null ? task.status : 'reserved';
@@ -27,10 +27,12 @@ const compareByDeadline = (first, second) =>
  */
 export const groupMemberTasks = (vehicles, member, now) => {
   const groups = { reserved: [], in_progress: [], todo: [], done: [] };
+  // Compared as text: parsing the time of every finished task would dominate this function.
+  const recentSince = new Date(new Date(now) - DAY_MS).toISOString();
   for (const vehicle of vehicles) {
     for (const task of vehicle.tasks) {
       const entry = { vehicle, task };
-      const groupName = findGroupName(entry, member, now);
+      const groupName = findGroupName(entry, member, recentSince);
       if (groupName) groups[groupName].push(entry);
     }
   }

@@ -33,13 +33,16 @@ const matchesEveryWord = ({ searchTokens }, words) =>
 export const getSearchRank = (vehicle, { keyNumber, identifier, words }) => {
   if (vehicle.keyNumber === keyNumber && isLive(vehicle)) return SEARCH_RANKS.exactKey;
 
-  const identifiers = [vehicle.vrm, vehicle.lastSix, vehicle.vin];
-  if (identifiers.includes(identifier)) return SEARCH_RANKS.exactIdentifier;
+  const { vrm, lastSix, vin } = vehicle;
+  const values = [vehicle.keyNumber, vrm, lastSix, vin];
+  // Most vehicles leave here, after one pass over their identifiers.
+  if (!values.some((value) => value?.includes(identifier))) {
+    return matchesEveryWord(vehicle, words) ? SEARCH_RANKS.words : null;
+  }
 
-  const values = [vehicle.keyNumber, ...identifiers];
-  if (values.some((value) => value?.startsWith(identifier))) return SEARCH_RANKS.prefix;
-  if (values.some((value) => value?.includes(identifier))) return SEARCH_RANKS.substring;
-  return matchesEveryWord(vehicle, words) ? SEARCH_RANKS.words : null;
+  if ([vrm, lastSix, vin].includes(identifier)) return SEARCH_RANKS.exactIdentifier;
+  const isPrefix = values.some((value) => value?.startsWith(identifier));
+  return isPrefix ? SEARCH_RANKS.prefix : SEARCH_RANKS.substring;
 };
 
 /** The vehicles that match `text`, best first. Equal ranks keep their input order. */

@@ -41,7 +41,10 @@ export const formatAge = (time, now) => formatDuration(getElapsedMs(time, now));
 
 /** The UK calendar date of `time`, as days since 1970. */
 const getUkDayNumber = (time) => {
-  const [day, month, year] = UK_NUMERIC_DATE_FORMAT.format(new Date(time)).split('/').map(Number);
+  const date = new Date(time);
+  // Formatting is slow, and UK time is at most an hour ahead, so earlier hours share the UTC date.
+  if (date.getUTCHours() < 23) return Math.floor(date.getTime() / DAY_MS);
+  const [day, month, year] = UK_NUMERIC_DATE_FORMAT.format(date).split('/').map(Number);
   return Date.UTC(year, month - 1, day) / DAY_MS;
 };
 

@@ -5,13 +5,12 @@ import { useApprovals, useMembers, usePermission } from '../../hooks/useTeam.js'
 import { useVehicles } from '../../hooks/useVehicles.js';
 
 /** Adds each approval's `target`, and omits those whose target is not in `targets`. */
-const attachTargets = (approvals, targets) =>
-  approvals
-    .map((approval) => ({
-      ...approval,
-      target: targets.find(({ id }) => id === approval.targetId),
-    }))
+const attachTargets = (approvals, targets) => {
+  const targetsById = new Map(targets.map((target) => [target.id, target]));
+  return approvals
+    .map((approval) => ({ ...approval, target: targetsById.get(approval.targetId) }))
     .filter(({ target }) => target);
+};
 
 /** The pending approvals of each tab, and the open tab, which is the route's `tab` parameter. */
 export const useApprovalTabs = () => {
