@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { describeBrowserFile } from '../services/browserFile.js';
 
@@ -7,7 +7,7 @@ export const useDocumentDrop = (onDrop) => {
   const [isDragging, setIsDragging] = useState(false);
   const handleFile = useEffectEvent((file) => onDrop(describeBrowserFile(file)));
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const controller = new AbortController();
     const addListener = (type, listener) =>
       window.addEventListener(type, listener, { signal: controller.signal });
