@@ -1,8 +1,9 @@
 import { readBody } from '../support/apiClient.js';
-import { checkIn, updateTask, updateVehicle } from '../support/stock.js';
+import { checkIn, createVehicleBatch, updateTask, updateVehicle } from '../support/stock.js';
 import { VIEWPORTS } from './support/devices.js';
 import { expect, test } from './support/fixtures.js';
 import { listPlatesFromTop } from './support/lists.js';
+import { pickTaskStatus } from './support/vehiclePage.js';
 
 const getSearchField = (page) => page.getByRole('searchbox', { name: 'Search stock' });
 const getRows = (page) => page.getByTestId('vehicle-row');
@@ -91,4 +92,28 @@ test('resizing keeps the selected car and the typed search', async ({ team, open
 
   await expect(getDetailPane(page)).toContainText('Ford Fiesta');
   await expect(getSearchField(page)).toHaveValue('fie');
+});
+
+test('a covered board keeps its rows and its scroll position', async ({
+  server,
+  team,
+  openDevice,
+}) => {
+  await createVehicleBatch(server, team, Array(200).fill({}));
+  const page = await openDevice({ user: team.sales });
+  const rows = getRows(page);
+  await rows.first().hover();
+  const [topPlate] = await listPlatesFromTop(rows);
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByText(topPlate)).toBeHidden();
+  const plates = await listPlatesFromTop(rows);
+  const middleRow = rows.filter({ hasText: plates[Math.floor(plates.length / 2)] });
+
+  await middleRow.click();
+  await pickTaskStatus(page, 'Valet', 'Done');
+  expect(await rows.count()).toBeLessThan(40);
+  await page.goBack();
+
+  await expect(middleRow).toBeInViewport();
+  await expect(middleRow).toContainText('1/4');
 });

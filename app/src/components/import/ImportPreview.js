@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { countImportRows, IMPORT_ROW_GROUPS } from '../../utils/importRows.js';
 import Notice from '../feedback/Notice.js';
 import Chip from '../inputs/Chip.js';
 import ChipRow from '../inputs/ChipRow.js';
+import VirtualList from '../layout/VirtualList';
 import FileSettings from './FileSettings.js';
 import PreviewCard from './PreviewCard.js';
 import PreviewFooter from './PreviewFooter.js';
@@ -54,7 +54,7 @@ const ImportPreview = ({ stockImport, offlineReason }) => {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={visibleRows}
         keyExtractor={getRowKey}
         getItemType={getRowType}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { Platform } from 'react-native';
 
 import { useAction } from '../../hooks/useAction.js';
 import { usePagePadding } from '../../hooks/usePagePadding.js';
 import { useSyncNow } from '../../hooks/useSyncStatus.js';
+import VirtualList from './VirtualList';
 
 // By default FlashList keeps a visible row in view when the order changes, hiding the new first row.
 const SCROLL_ANCHORING = { disabled: true };
@@ -19,7 +19,7 @@ const PageList = (listProps) => {
   const refresh = useAction(useSyncNow());
 
   return (
-    <FlashList
+    <VirtualList
       keyExtractor={getItemId}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       refreshing={refresh.isBusy}

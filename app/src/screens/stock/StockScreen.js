@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Activity, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import WorkspaceLogo from '../../components/brand/WorkspaceLogo.js';
@@ -42,17 +42,19 @@ const StockScreen = ({ navigation, route }) => {
       actions={!isPhone && <StockHeaderActions onExport={openExport} />}
     >
       <View style={styles.panes}>
-        <View style={[isSplit ? styles.splitList : styles.fill, isDetailOnly && styles.hidden]}>
-          <StockPane
-            vehicles={vehicles}
-            filter={parseBoardFilter(route.params?.filter)}
-            selectedVehicleId={selectedVehicleId}
-            isExportOpen={isExportOpen}
-            onFilterChange={setFilter}
-            onExportOpen={openExport}
-            onExportClose={() => setIsExportOpen(false)}
-          />
-        </View>
+        <Activity mode={isDetailOnly ? 'hidden' : 'visible'}>
+          <View style={isSplit ? styles.splitList : styles.fill}>
+            <StockPane
+              vehicles={vehicles}
+              filter={parseBoardFilter(route.params?.filter)}
+              selectedVehicleId={selectedVehicleId}
+              isExportOpen={isExportOpen}
+              onFilterChange={setFilter}
+              onExportOpen={openExport}
+              onExportClose={() => setIsExportOpen(false)}
+            />
+          </View>
+        </Activity>
         {selectedVehicleId ? <VehicleDetail vehicleId={selectedVehicleId} /> : null}
         {isSplit && !selectedVehicleId && (
           <EmptyState
@@ -81,7 +83,6 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     borderColor: COLORS.border,
   },
-  hidden: { display: 'none' },
 });
 
 export default StockScreen;
