@@ -1,4 +1,11 @@
-import { formatCount, formatNumber } from '../formatting.js';
+import {
+  formatColour,
+  formatCount,
+  formatFuelType,
+  formatMake,
+  formatModel,
+  formatNumber,
+} from '../formatting.js';
 import { FIELD_LABELS, STAGE_LABELS, TASK_STATUS_LABELS, TASK_TYPE_LABELS } from '../labels.js';
 import { isTaskFinished } from '../tasks.js';
 import { formatUkDate, formatUkDateTime } from '../time.js';
@@ -8,6 +15,10 @@ import { formatUkDate, formatUkDateTime } from '../time.js';
 const formatBoolean = (value) => (value ? 'yes' : 'no');
 
 const VALUE_FORMATTERS = {
+  make: formatMake,
+  model: formatModel,
+  colour: formatColour,
+  fuelType: formatFuelType,
   isNew: formatBoolean,
   hasRecall: formatBoolean,
   mileage: formatNumber,

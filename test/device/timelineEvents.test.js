@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { groupPhotoEvents } from '../../app/src/screens/vehicle/history/timelineEvents.js';
+import {
+  groupDetailEdits,
+  groupPhotoEvents,
+} from '../../app/src/screens/vehicle/history/timelineEvents.js';
 import { buildTime } from '../support/vehicleCommands.js';
 
 const buildEvent = (clockTime, fields) => ({
@@ -45,3 +48,31 @@ test('an entry is unsent while any of its photos is', () => {
 
   assert.equal(entry.isUnsent, true);
 });
+
+const buildEdit = (field, fields) =>
+  buildEvent('10:00', {
+    type: 'edited',
+    commandId: 'first-command',
+    summary: `${field} set`,
+    details: { field },
+    ...fields,
+  });
+
+const DETAIL_EDITS = ['year', 'colour', 'make'].map((field) => buildEdit(field));
+const MERGED_SUMMARY = '3 details updated\nmake set\ncolour set\nyear set';
+
+const listEditSummaries = (events) => groupDetailEdits(events).map(({ summary }) => summary);
+
+test('the detail edits of one command become one entry that lists them', () => {
+  assert.deepEqual(listEditSummaries(DETAIL_EDITS), [MERGED_SUMMARY]);
+});
+
+for (const [description, edit] of [
+  ['a mileage edit', buildEdit('mileage')],
+  ['an overtaken edit', buildEdit('model', { isOvertaken: true })],
+  ['an edit of another command', buildEdit('model', { commandId: 'second-command' })],
+]) {
+  test(`${description} keeps its own entry`, () => {
+    assert.deepEqual(listEditSummaries([edit, ...DETAIL_EDITS]), [edit.summary, MERGED_SUMMARY]);
+  });
+}

@@ -10,7 +10,12 @@ import { useAction } from '../../../hooks/useAction.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { showErrorToast } from '../../../utils/toast.js';
 import TimelineEntry from './TimelineEntry.js';
-import { groupPhotoEvents, isPhotoEvent, TIMELINE_FILTERS } from './timelineEvents.js';
+import {
+  groupDetailEdits,
+  groupPhotoEvents,
+  isPhotoEvent,
+  TIMELINE_FILTERS,
+} from './timelineEvents.js';
 
 const PAGE_SIZE = 20;
 const MIN_FILTERABLE_EVENT_COUNT = 5;
@@ -34,7 +39,7 @@ const Timeline = ({ events, hasOlderEvents, onLoadOlder }) => {
   const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
   useCompletePhotoRun({ events, hasOlderEvents, onLoadOlder });
 
-  const entries = groupPhotoEvents(events.filter(selectedFilter.matches));
+  const entries = groupDetailEdits(groupPhotoEvents(events.filter(selectedFilter.matches)));
   const filters = TIMELINE_FILTERS.filter(
     (filter) => hasOlderEvents || filter === selectedFilter || events.some(filter.matches),
   );

@@ -3,6 +3,21 @@ import { getElapsedMs, MINUTE_MS } from '@keyrail/domain/time';
 
 const MAX_PHOTO_GAP_MS = 30 * MINUTE_MS;
 const PHOTO_EVENT_TYPES = ['photo_added', 'photo_removed'];
+const MIN_GROUPED_EDIT_COUNT = 3;
+// The fields that a registry refresh can write. An edit of any other always has its own entry.
+const DETAIL_FIELDS = [
+  'make',
+  'model',
+  'colour',
+  'year',
+  'fuelType',
+  'taxStatus',
+  'taxDueDate',
+  'motStatus',
+  'motExpiryDate',
+  'motMileage',
+  'hasRecall',
+];
 
 const matchTypes = (eventTypes) => (event) => eventTypes.includes(event.type);
 
@@ -45,4 +60,24 @@ export const groupPhotoEvents = (events) => {
     else runs.push([event]);
   }
   return runs.map(mergeRun);
+};
+
+const isDetailEdit = ({ type, details, isOvertaken }) =>
+  type === 'edited' && !isOvertaken && DETAIL_FIELDS.includes(details.field);
+
+const mergeEdits = (edits) => {
+  const lines = edits.map(({ summary }) => summary).reverse();
+  const title = `${formatCount(edits.length, 'detail')} updated`;
+  return { ...edits[0], summary: [title, ...lines].join('\n') };
+};
+
+/** Merges the detail edits of each command in `events` (newest first): "7 details updated". */
+export const groupDetailEdits = (events) => {
+  const detailEdits = events.filter(isDetailEdit);
+  return events.flatMap((event) => {
+    if (!isDetailEdit(event)) return [event];
+    const edits = detailEdits.filter(({ commandId }) => commandId === event.commandId);
+    if (edits.length < MIN_GROUPED_EDIT_COUNT) return [event];
+    return event === edits[0] ? [mergeEdits(edits)] : [];
+  });
 };
