@@ -1,4 +1,4 @@
-import { foldText } from './text.js';
+import { foldText, splitFoldedWords } from './text.js';
 
 /** An "@" that starts a word, so that an e-mail address is no mention. */
 const MENTION_START_PATTERN = /(?:^|[\s(])@/;
@@ -32,7 +32,12 @@ export const listMentionedMemberIds = (text, members) => {
 export const suggestMentions = (text, members) => {
   const match = PARTIAL_MENTION_PATTERN.exec(text);
   if (!match) return [];
-  return members.filter(({ displayName }) => foldText(displayName).includes(foldText(match[2])));
+  const prefix = foldText(match[2]);
+  return members.filter(({ displayName }) =>
+    [foldText(displayName), ...splitFoldedWords(displayName)].some((name) =>
+      name.startsWith(prefix),
+    ),
+  );
 };
 
 export const completeMention = (text, { displayName }) =>

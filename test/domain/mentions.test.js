@@ -28,3 +28,11 @@ test('suggestions ignore case and accents', () => {
 test('completing a mention replaces the partial name', () => {
   assert.equal(completeMention('Ask @ha', MEMBERS[0]), 'Ask @Zoë Hart ');
 });
+
+test('suggestions match the start of a name, not its middle', () => {
+  assert.deepEqual(suggestMentions('Ask @art', MEMBERS), []);
+});
+
+test('suggestions match a surname', () => {
+  assert.deepEqual(suggestMentions('Ask @jon', MEMBERS), [MEMBERS[2]]);
+});
