@@ -1,5 +1,5 @@
 import * as Clipboard from 'expo-clipboard';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { useServices } from '../../context/SyncProvider.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -20,8 +20,8 @@ export const useInviteCode = ({ onRegenerated }) => {
   const copyCode = () => copyText(inviteCode, 'Invite code copied');
 
   const shareInvitation = async () => {
-    // The built web app addresses its server by a relative URL.
-    const webAppUrl = new URL(api.resolveUrl('/'), globalThis.location?.href).href;
+    // A phone has no page address. Its server also serves the web app.
+    const webAppUrl = Platform.OS === 'web' ? `${window.location.origin}/` : api.resolveUrl('/');
     const message =
       `Join ${name} on Keyrail. Sign in with your work email in the app or at ` +
       `${webAppUrl} and enter the invite code ${inviteCode}`;
