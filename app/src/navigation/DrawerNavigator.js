@@ -6,14 +6,19 @@ import { COLORS, SIZES } from '../constants/theme.js';
 import { useBannerTaps } from '../hooks/useBannerTaps.js';
 import { useBreakpoint } from '../hooks/useBreakpoint.js';
 import { useDraftReminder } from '../hooks/useDraftReminder.js';
+import { useDeferredSection } from '../hooks/useOpenSection.js';
 import DrawerContent from './DrawerContent.js';
 import DrawerScreenLayout from './DrawerScreenLayout.js';
 import { listScreens } from './screens.js';
+import { extendSectionRouter } from './sectionRouter.js';
 
 const Drawer = createDrawerNavigator();
 
 // A browser's Back retraces every step. Android's visits each section at most once.
-const BACK_BEHAVIOR = Platform.select({ web: 'fullHistory', default: 'history' });
+const HISTORY_PROPS = Platform.select({
+  web: { backBehavior: 'fullHistory', UNSTABLE_router: extendSectionRouter },
+  default: { backBehavior: 'history' },
+});
 
 const renderDrawerContent = (contentProps) => <DrawerContent {...contentProps} />;
 
@@ -21,13 +26,14 @@ const renderDrawerScreenLayout = (layoutProps) => <DrawerScreenLayout {...layout
 
 const DrawerNavigator = () => {
   const { isDesk } = useBreakpoint();
+  useDeferredSection();
   useDraftReminder();
   useBannerTaps();
 
   return (
     <>
       <Drawer.Navigator
-        backBehavior={BACK_BEHAVIOR}
+        {...HISTORY_PROPS}
         drawerContent={renderDrawerContent}
         screenLayout={renderDrawerScreenLayout}
         screenOptions={{

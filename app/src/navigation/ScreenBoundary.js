@@ -1,7 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import GoToStockButton from '../components/buttons/GoToStockButton.js';
 import ErrorBoundary from '../components/feedback/ErrorBoundary.js';
 import NotAllowedState from '../components/feedback/NotAllowedState.js';
 import ScreenFrame from '../components/layout/ScreenFrame.js';
+import { ScreenFocusContext } from '../context/ScreenFocusContext.js';
 import { useServices } from '../context/SyncProvider.js';
 import { useDocumentTitle } from '../hooks/useDocumentTitle.js';
 import { usePermission } from '../hooks/useTeam.js';
@@ -13,6 +16,7 @@ const ScreenBoundary = ({ route, leading, children }) => {
   const { title, chunk, permission = 'viewStock' } = findScreen(route.name);
   const { isAllowed, denialReason } = usePermission(permission);
   const { reportError } = useServices();
+  const isFocused = useIsFocused();
   useDocumentTitle(title, route.params?.vehicleId);
 
   const renderFrame = (content) => (
@@ -32,7 +36,7 @@ const ScreenBoundary = ({ route, leading, children }) => {
   return (
     <ErrorBoundary onError={reportError} renderFrame={renderFrame}>
       <ChunkBoundary chunk={chunk} renderFrame={renderFrame}>
-        {children}
+        <ScreenFocusContext value={isFocused}>{children}</ScreenFocusContext>
       </ChunkBoundary>
     </ErrorBoundary>
   );

@@ -189,7 +189,7 @@ const SCREENS = [
     placement: 'stack',
     section: ROUTES.stock,
     path: 'import',
-    title: 'Import',
+    title: 'Import stock',
     permission: 'importStock',
   },
   {
