@@ -30,3 +30,7 @@ body {
 [data-ligature]::after {
   content: attr(data-ligature);
 }
+
+input {
+  text-overflow: ellipsis;
+}

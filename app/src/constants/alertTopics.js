@@ -14,7 +14,7 @@ export const TOPIC_APPEARANCES = {
   },
   key_reminders: {
     title: 'Key reminders',
-    subtitle: 'No key number after 2 hours, or you’ve had a key for 4',
+    subtitle: 'A car has no key number, or you still have a key',
     icon: 'vpn-key',
     tone: 'rose',
   },

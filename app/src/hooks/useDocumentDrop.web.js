@@ -29,5 +29,5 @@ export const useDocumentDrop = (onDrop) => {
     return () => controller.abort();
   }, []);
 
-  return { canDrop: true, isDragging };
+  return { canDrop: !window.matchMedia('(pointer: coarse)').matches, isDragging };
 };

@@ -1,9 +1,4 @@
-import {
-  formatColour,
-  formatFuelType,
-  formatMakeAndModel,
-  joinCaption,
-} from '@keyrail/domain/formatting';
+import { formatColour, formatFuelType, joinCaption } from '@keyrail/domain/formatting';
 import { formatUkDate } from '@keyrail/domain/time';
 
 /** The groups of an import report's rows. */
@@ -22,8 +17,6 @@ export const countImportRows = (rows) => {
   const skipped = rows.filter(IMPORT_ROW_GROUPS.skipped.isMatch).length;
   return { all: rows.length, flagged, skipped, created: rows.length - skipped };
 };
-
-export const formatImportedName = (vehicle) => formatMakeAndModel(vehicle) || 'No make or model';
 
 export const formatImportedDetails = ({ isNew, colour, year, fuelType, location, motExpiryDate }) =>
   joinCaption([

@@ -1,6 +1,7 @@
 import {
   formatColour,
   formatFuelType,
+  formatMakeAndModel,
   formatMileage,
   joinCaption,
 } from '@keyrail/domain/formatting';
@@ -14,3 +15,5 @@ export const formatVehicleCaption = ({ isNew, colour, year, fuelType, mileage })
     fuelType && formatFuelType(fuelType),
     formatMileage(mileage),
   ]);
+
+export const formatVehicleName = (vehicle) => formatMakeAndModel(vehicle) || 'No make or model';

@@ -8,11 +8,15 @@ const Text = ({ variant = 'body', color, headingLevel, style, ...textProps }) =>
     role={headingLevel ? 'heading' : undefined}
     aria-level={headingLevel}
     maxFontSizeMultiplier={2}
-    style={[styles[variant], color && { color }, style]}
+    style={[styles.text, styles[variant], color && { color }, style]}
     {...textProps}
   />
 );
 
-const styles = StyleSheet.create(TEXT_STYLES);
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  // A browser otherwise keeps a flex item as wide as its longest word.
+  text: { minWidth: 0 },
+});
 
 export default Text;

@@ -81,10 +81,7 @@ const MessageSheet = ({ label, saveLabel, initialText = '', onSave, onClose, ...
         </ChipRow>
       )}
       {isConfirmingDiscard && (
-        <Notice
-          type="warning"
-          message="What you typed has not been saved. Keep it, or discard it?"
-        />
+        <Notice type="warning" message="What you typed hasn’t been saved yet." />
       )}
     </Sheet>
   );

@@ -31,7 +31,7 @@ const ListRow = ({
     <Container disabled={isDisabled} style={[styles.row, style]} {...containerProps}>
       {icon ? <IconTile icon={icon} tone={isDisabled ? 'grey' : tone} /> : leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={isDisabled && COLORS.textMuted}>
+        <Text variant="bodyStrong" color={isDisabled && COLORS.textMuted} numberOfLines={4}>
           {title}
         </Text>
         {detail ? <Text variant="detail">{detail}</Text> : null}

@@ -7,7 +7,7 @@ import IconTile from '../display/IconTile.js';
 /** Fills the space of absent content. `children` are the buttons that lead on. */
 const EmptyState = ({ icon, tone, title, message, style, children }) => (
   <View style={[styles.container, style]}>
-    <IconTile icon={icon} tone={tone} size={64} />
+    {icon && <IconTile icon={icon} tone={tone} size={64} />}
     <View aria-live="polite" style={styles.textBlock}>
       <Text variant="subheading" style={styles.text}>
         {title}
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
-  textBlock: { width: '100%', maxWidth: 360, gap: SPACING.xs },
+  textBlock: { width: '100%', maxWidth: 300, gap: SPACING.xs },
   text: { textAlign: 'center' },
   actions: {
     flexDirection: 'row',

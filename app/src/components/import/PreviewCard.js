@@ -4,11 +4,8 @@ import { isLive } from '@keyrail/domain/vehicle';
 import { StyleSheet } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme.js';
-import {
-  formatImportedDetails,
-  formatImportedName,
-  getImportedChassis,
-} from '../../utils/importRows.js';
+import { formatImportedDetails, getImportedChassis } from '../../utils/importRows.js';
+import { formatVehicleName } from '../../utils/vehicleCaption.js';
 import Text from '../base/Text.js';
 import Badge from '../display/Badge.js';
 import Card from '../display/Card.js';
@@ -25,7 +22,7 @@ const VehicleContent = ({ row: { line, vehicle } }) => (
       <StageBadge stage={vehicle.stage} />
       {isLive(vehicle) && <KeyTag keyNumber={vehicle.keyNumber} />}
     </Row>
-    <Text variant="section">{formatImportedName(vehicle)}</Text>
+    <Text variant="section">{formatVehicleName(vehicle)}</Text>
     <Text variant="detail">
       {joinCaption([
         formatImportedDetails(vehicle),

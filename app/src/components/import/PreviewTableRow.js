@@ -4,11 +4,8 @@ import { isLive } from '@keyrail/domain/vehicle';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme.js';
-import {
-  formatImportedDetails,
-  formatImportedName,
-  getImportedChassis,
-} from '../../utils/importRows.js';
+import { formatImportedDetails, getImportedChassis } from '../../utils/importRows.js';
+import { formatVehicleName } from '../../utils/vehicleCaption.js';
 import Text from '../base/Text.js';
 import Badge from '../display/Badge.js';
 import Row from '../layout/Row.js';
@@ -51,7 +48,7 @@ const VehicleCells = ({ vehicle }) => {
       <NumberPlate vehicle={vehicle} style={styles.plate} />
       <View style={styles.details}>
         <Text variant="label" color={COLORS.text}>
-          {formatImportedName(vehicle)}
+          {formatVehicleName(vehicle)}
         </Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </View>

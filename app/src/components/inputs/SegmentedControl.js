@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
+import { useBreakpoint } from '../../hooks/useBreakpoint.js';
 import Text from '../base/Text.js';
 import Touchable from '../base/Touchable.js';
 
@@ -13,6 +14,7 @@ const TRACK_PADDING = 3;
 /** `options` is `[{ value, label }]`. `role` is 'radio' for a value, or 'tab' to switch views. */
 const SegmentedControl = ({ label, options, value, onChange, role = 'radio', disabled, style }) => {
   const { groupRole, stateProp } = SEMANTICS[role];
+  const { isPhone } = useBreakpoint();
 
   return (
     <View role={groupRole} aria-label={label} style={[styles.track, style]}>
@@ -26,11 +28,20 @@ const SegmentedControl = ({ label, options, value, onChange, role = 'radio', dis
             disabled={disabled}
             highlightColor="transparent"
             onPress={() => !isSelected && onChange(option.value)}
-            style={[styles.target, disabled && !isSelected && styles.disabled]}
+            style={[
+              styles.target,
+              role === 'tab' && styles.equalWidth,
+              disabled && !isSelected && styles.disabled,
+            ]}
           >
             {({ hovered }) => (
               <View
-                style={[styles.segment, hovered && styles.hovered, isSelected && styles.selected]}
+                style={[
+                  styles.segment,
+                  isPhone && styles.narrowSegment,
+                  hovered && styles.hovered,
+                  isSelected && styles.selected,
+                ]}
               >
                 <Text variant="label" color={isSelected && COLORS.text} style={styles.label}>
                   {option.label}
@@ -59,12 +70,14 @@ const styles = StyleSheet.create({
     paddingVertical: TRACK_PADDING,
     borderRadius: RADII.control,
   },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: SPACING.gutter,
     borderRadius: RADII.md,
   },
+  narrowSegment: { paddingHorizontal: SPACING.sm },
   hovered: { backgroundColor: COLORS.border },
   selected: { ...SHADOWS.card, backgroundColor: COLORS.surface },
   disabled: { opacity: 0.45 },

@@ -26,10 +26,10 @@ export const useKeyActions = () => {
     setHolder(vehicle, { holderId: currentMember.id, reason }).catch(showErrorToast);
 
   const returnKey = (vehicle) =>
-    setHolder(vehicle, { holderId: null }).then(
-      () => setReturnedVehicleId(vehicle.id),
-      showErrorToast,
-    );
+    setHolder(vehicle, { holderId: null }).then(() => {
+      showToast(`Key ${vehicle.keyNumber} returned`);
+      setReturnedVehicleId(vehicle.id);
+    }, showErrorToast);
 
   // The answer is sent as a second return, which must not take the key from its next holder.
   if (returnedVehicle?.keyHolderId) setReturnedVehicleId(null);

@@ -16,6 +16,6 @@ export const useKeyStatus = ({ keyHolderId, keyTakenAt, keyReason }) => {
   return {
     status: isMine ? 'mine' : 'out',
     title: `With ${isMine ? 'you' : getMemberName(keyHolderId)}`,
-    detail: joinCaption([formatAge(keyTakenAt, now), KEY_REASON_LABELS[keyReason]]),
+    detail: joinCaption([`Out ${formatAge(keyTakenAt, now)}`, KEY_REASON_LABELS[keyReason]]),
   };
 };

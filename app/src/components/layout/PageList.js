@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useAction } from '../../hooks/useAction.js';
 import { usePagePadding } from '../../hooks/usePagePadding.js';
@@ -14,22 +14,27 @@ const KEYBOARD_DISMISS_MODE = Platform.select({ native: 'on-drag' });
 const getItemId = ({ id }) => id;
 
 /** A virtualised list of synced items that have an `id`, with pull to refresh. */
-const PageList = (listProps) => {
+const PageList = ({ data, contentContainerStyle, ...listProps }) => {
   const padding = usePagePadding();
   const refresh = useAction(useSyncNow());
 
   return (
     <VirtualList
+      data={data}
       keyExtractor={getItemId}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       refreshing={refresh.isBusy}
       onRefresh={refresh.run}
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={padding}
+      contentContainerStyle={[padding, contentContainerStyle, data.length === 0 && styles.empty]}
       {...listProps}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+});
 
 export default PageList;

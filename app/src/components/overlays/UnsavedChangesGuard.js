@@ -20,7 +20,7 @@ const UnsavedChangesGuard = ({ hasChanges }) => {
     <ConfirmDialog
       visible={blockedAction !== null}
       title="Discard your changes?"
-      message="What you typed has not been saved."
+      message="What you typed hasn’t been saved yet."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={leaveScreen}

@@ -7,6 +7,9 @@ export const describeKey = (keyNumber, holderName) => {
   return holderName ? `Key ${keyNumber}, with ${holderName}` : `Key ${keyNumber}`;
 };
 
+/** A tag has room for a first name only. */
+export const getFirstName = (name) => name.split(' ')[0];
+
 export const getKeyAppearance = (keyNumber) =>
   keyNumber
     ? { label: keyNumber, icon: 'vpn-key', tone: 'charcoal' }
@@ -21,7 +24,7 @@ const KeyTag = ({ keyNumber, holderName, style }) => {
       accessible
       role="img"
       aria-label={describeKey(keyNumber, holderName)}
-      label={joinCaption([label, holderName])}
+      label={joinCaption([label, holderName && getFirstName(holderName)])}
       icon={icon}
       tone={holderName ? 'amber' : tone}
       style={style}

@@ -1,20 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
 import { SPACING } from '../../constants/theme.js';
-import Badge from '../display/Badge.js';
-import Row from '../layout/Row.js';
 import DueBadge from '../reservation/DueBadge.js';
 import SyncBadge from '../sync/SyncBadge.js';
 
-/** The deadline, the unsent marker and an optional `note`. Renders nothing without any of them. */
-const VehicleFlags = ({ vehicle, now, note }) => {
-  if (!vehicle.neededBy && !vehicle.syncState && !note) return null;
+/** The deadline, the unsent marker and `children`. Renders nothing without any of them. */
+const VehicleFlags = ({ vehicle, now, children }) => {
+  if (!vehicle.neededBy && !vehicle.syncState && !children) return null;
 
   return (
-    <Row gap={SPACING.xs} wrap>
+    <View style={styles.flags}>
       <DueBadge vehicle={vehicle} now={now} />
       <SyncBadge vehicle={vehicle} />
-      {note && <Badge label={note} />}
-    </Row>
+      {children}
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  flags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+});
 
 export default VehicleFlags;

@@ -1,19 +1,19 @@
-import { formatMakeAndModel, joinCaption } from '@keyrail/domain/formatting';
+import { joinCaption } from '@keyrail/domain/formatting';
 import { formatRelativeDay, formatStockAge } from '@keyrail/domain/time';
 import { isLive } from '@keyrail/domain/vehicle';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme.js';
-import { formatVehicleCaption } from '../../utils/vehicleCaption.js';
+import { formatVehicleCaption, formatVehicleName } from '../../utils/vehicleCaption.js';
 import Text from '../base/Text.js';
+import Badge from '../display/Badge.js';
 import Card from '../display/Card.js';
 import Row from '../layout/Row.js';
-import NumberPlate from './NumberPlate.js';
+import PlateAndKey from './PlateAndKey.js';
 import PrepProgress from './PrepProgress.js';
 import StageBadge from './StageBadge.js';
 import VehicleFlags from './VehicleFlags.js';
-import VehicleKeyTag from './VehicleKeyTag.js';
 import VehicleThumbnail from './VehicleThumbnail.js';
 
 const BORDER_WIDTH = 2;
@@ -34,13 +34,10 @@ const VehicleRow = ({ vehicle, now, note, highlighted, onOpen }) => {
     >
       <VehicleThumbnail vehicle={vehicle} />
       <View style={styles.details}>
-        <Row style={styles.spread}>
-          <NumberPlate vehicle={vehicle} />
-          {isLive(vehicle) && <VehicleKeyTag vehicle={vehicle} />}
-        </Row>
+        <PlateAndKey vehicle={vehicle} />
         <Row style={styles.spread}>
           <Text variant="label" color={COLORS.text} numberOfLines={1} style={styles.shrink}>
-            {formatMakeAndModel(vehicle) || 'No make or model'}
+            {formatVehicleName(vehicle)}
           </Text>
           {location ? (
             <Text
@@ -60,7 +57,9 @@ const VehicleRow = ({ vehicle, now, note, highlighted, onOpen }) => {
           <StageBadge stage={vehicle.stage} />
           <PrepProgress prepDone={vehicle.prepDone} />
         </Row>
-        <VehicleFlags vehicle={vehicle} now={now} note={note} />
+        <VehicleFlags vehicle={vehicle} now={now}>
+          {note && <Badge label={note} />}
+        </VehicleFlags>
       </View>
     </Card>
   );

@@ -13,14 +13,15 @@ const MemoizedCoverPhoto = memo(CoverPhoto);
 
 /** The cover photo over the silhouette, which shows while the photo is absent or loading. */
 const VehicleThumbnail = ({ vehicle: { colour, coverPhotoId }, size = 84, style }) => (
-  <View aria-hidden style={[styles.frame, { width: size, height: size }, style]}>
+  <View aria-hidden style={[styles.frame, { width: size }, style]}>
     <CarSilhouette colour={colour} />
     {coverPhotoId ? <MemoizedCoverPhoto photoId={coverPhotoId} /> : null}
   </View>
 );
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', borderRadius: RADII.md },
+  // On the narrowest phones the thumbnail gives way to the plate and the key.
+  frame: { maxWidth: '25%', aspectRatio: 1, overflow: 'hidden', borderRadius: RADII.md },
 });
 
 export default VehicleThumbnail;

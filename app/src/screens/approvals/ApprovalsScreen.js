@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import ConnectionNotice from '../../components/feedback/ConnectionNotice.js';
 import EmptyState from '../../components/feedback/EmptyState.js';
 import LoadingState from '../../components/feedback/LoadingState.js';
 import Notice from '../../components/feedback/Notice.js';
-import SegmentedControl from '../../components/inputs/SegmentedControl.js';
 import ScreenFrame from '../../components/layout/ScreenFrame.js';
 import ScrollPage from '../../components/layout/ScrollPage.js';
-import { COLORS, SIZES, SPACING } from '../../constants/theme.js';
+import TabBar from '../../components/layout/TabBar.js';
+import { SIZES } from '../../constants/theme.js';
 import { usePermission } from '../../hooks/useTeam.js';
 import { useIsStockLoaded } from '../../hooks/useVehicles.js';
 import ApprovalList from './ApprovalList.js';
@@ -47,16 +46,12 @@ const ApprovalsScreen = () => {
 
   return (
     <ScreenFrame title="Approvals">
-      <View style={styles.tabBar}>
-        <SegmentedControl
-          role="tab"
-          label="Kind of approval"
-          options={buildTabOptions(approvalsByTab)}
-          value={tab}
-          onChange={selectTab}
-          style={styles.tabs}
-        />
-      </View>
+      <TabBar
+        label="Kind of approval"
+        options={buildTabOptions(approvalsByTab)}
+        value={tab}
+        onChange={selectTab}
+      />
       <ScrollPage key={tab} maxWidth={SIZES.form}>
         <ConnectionNotice message="Approvals need a connection. You can decide when you’re back online." />
         {tab === 'people' && !canManagePeople && (
@@ -81,17 +76,5 @@ const ApprovalsScreen = () => {
     </ScreenFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  tabBar: {
-    alignItems: 'center',
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.surface,
-  },
-  tabs: { width: '100%', maxWidth: SIZES.form },
-});
 
 export default ApprovalsScreen;

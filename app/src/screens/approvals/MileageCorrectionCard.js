@@ -32,7 +32,7 @@ const MileageCorrectionCard = ({ approval, onReject }) => {
         title="Mileage correction"
         subtitle={`${formatMileage(vehicle.mileage - mileage)} lower`}
       />
-      <Row wrap>
+      <Row gap={SPACING.xs}>
         <MileageFigure label="Recorded" mileage={vehicle.mileage} />
         <Icon name="arrow-forward" color={COLORS.textMuted} />
         <MileageFigure label="Change to" mileage={mileage} />
@@ -49,8 +49,9 @@ const MileageCorrectionCard = ({ approval, onReject }) => {
 
 const styles = StyleSheet.create({
   figure: {
-    flexGrow: 1,
-    padding: SPACING.gutter,
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: SPACING.gutter,
     borderRadius: RADII.control,
     backgroundColor: COLORS.surfaceMuted,
   },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Text from '../../components/base/Text.js';
 import Touchable from '../../components/base/Touchable.js';
-import { describeKey } from '../../components/vehicle/KeyTag.js';
+import { describeKey, getFirstName } from '../../components/vehicle/KeyTag.js';
 import { COLORS, RADII, SPACING, TONES } from '../../constants/theme.js';
 import { useMemberNames } from '../../hooks/useTeam.js';
 import { formatPlateText } from '../../utils/plateText.js';
@@ -33,7 +33,7 @@ const CabinetTag = ({ vehicle, onSelect }) => {
         {keyNumber}
       </Text>
       <Text variant="caption" color={text} numberOfLines={1}>
-        {holderName ? holderName.split(' ')[0] : formatPlateText(vehicle)}
+        {holderName ? getFirstName(holderName) : formatPlateText(vehicle)}
       </Text>
     </Touchable>
   );
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     minHeight: 80,
     margin: SPACING.xs,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderColor: COLORS.charcoal,

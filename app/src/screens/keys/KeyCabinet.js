@@ -12,6 +12,7 @@ import CabinetTag from './CabinetTag.js';
 import KeySheet from './KeySheet.js';
 
 const MIN_TAG_WIDTH = 92;
+const TAG_WIDTH_PER_CHARACTER = 13;
 const KEY_COLLATOR = new Intl.Collator('en-GB', { numeric: true });
 
 const listByKeyNumber = (vehicles) =>
@@ -19,18 +20,26 @@ const listByKeyNumber = (vehicles) =>
     .filter(({ keyNumber }) => keyNumber !== null)
     .sort((first, second) => KEY_COLLATOR.compare(first.keyNumber, second.keyNumber));
 
+/** Wide enough for the longest key number, so that none is cut short. */
+const getTagWidth = (vehicles) =>
+  vehicles.reduce(
+    (width, { keyNumber }) => Math.max(width, keyNumber.length * TAG_WIDTH_PER_CHARACTER),
+    MIN_TAG_WIDTH,
+  );
+
 const KeyCabinet = ({ vehicles, keyActions }) => {
   const { fontScale } = useWindowDimensions();
-  const [columnCount, setColumnCount] = useState(4);
+  const [cabinetWidth, setCabinetWidth] = useState(4 * MIN_TAG_WIDTH);
   const [selectedId, setSelectedId] = useState(null);
   const keyedVehicles = useMemo(() => listByKeyNumber(vehicles), [vehicles]);
   const outCount = keyedVehicles.filter(({ keyHolderId }) => keyHolderId !== null).length;
   const selectedVehicle = keyedVehicles.find(({ id }) => id === selectedId);
+  const tagWidth = getTagWidth(keyedVehicles) * fontScale;
+  const columnCount = Math.max(2, Math.floor(cabinetWidth / tagWidth));
 
   const handleLayout = ({ nativeEvent: { layout } }) => {
     // A screen that another one covers has no width.
-    if (layout.width > 0)
-      setColumnCount(Math.max(2, Math.floor(layout.width / (MIN_TAG_WIDTH * fontScale))));
+    if (layout.width > 0) setCabinetWidth(layout.width);
   };
 
   const header = (

@@ -1,4 +1,3 @@
-import { formatMakeAndModel } from '@keyrail/domain/formatting';
 import { StyleSheet } from 'react-native';
 
 import Text from '../../components/base/Text.js';
@@ -13,6 +12,7 @@ import NumberPlate from '../../components/vehicle/NumberPlate.js';
 import { COLORS, RADII, SPACING } from '../../constants/theme.js';
 import { useOpenVehicle } from '../../hooks/useOpenVehicle.js';
 import { formatPlateText } from '../../utils/plateText.js';
+import { formatVehicleName } from '../../utils/vehicleCaption.js';
 
 /** A vehicle whose key is out, or that has no key number. */
 const KeyRow = ({ vehicle, keyActions, onAddKey }) => {
@@ -28,7 +28,7 @@ const KeyRow = ({ vehicle, keyActions, onAddKey }) => {
           <NumberPlate vehicle={vehicle} />
         </Row>
         <Text variant="label" color={COLORS.text} numberOfLines={1}>
-          {hasKey ? title : formatMakeAndModel(vehicle)}
+          {hasKey ? title : formatVehicleName(vehicle)}
         </Text>
         {detail && <Text variant="detail">{detail}</Text>}
       </Touchable>

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import LoadingState from '../../components/feedback/LoadingState.js';
-import SegmentedControl from '../../components/inputs/SegmentedControl.js';
 import { useKeyActions } from '../../components/keys/useKeyActions.js';
 import ScreenFrame from '../../components/layout/ScreenFrame.js';
-import { COLORS, SPACING } from '../../constants/theme.js';
+import TabBar from '../../components/layout/TabBar.js';
+import { COLORS } from '../../constants/theme.js';
 import { useBreakpoint } from '../../hooks/useBreakpoint.js';
 import { useIsStockLoaded, useVehicles } from '../../hooks/useVehicles.js';
 import KeyCabinet from './KeyCabinet.js';
@@ -17,19 +16,22 @@ const TABS = [
 ];
 
 /** The two panes are tabs on a phone, and side by side on wider screens. */
-const KeysScreen = () => {
+const KeysScreen = ({ navigation, route }) => {
   const { isPhone } = useBreakpoint();
   const vehicles = useVehicles();
   const isStockLoaded = useIsStockLoaded();
   const keyActions = useKeyActions();
-  const [tab, setTab] = useState('holders');
+  const tab = route.params?.tab === 'cabinet' ? 'cabinet' : 'holders';
 
   return (
     <ScreenFrame title="Keys">
       {isPhone && (
-        <View style={styles.tabBar}>
-          <SegmentedControl role="tab" label="Keys" options={TABS} value={tab} onChange={setTab} />
-        </View>
+        <TabBar
+          label="Keys"
+          options={TABS}
+          value={tab}
+          onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
+        />
       )}
       {isStockLoaded ? (
         <View style={styles.panes}>
@@ -51,12 +53,6 @@ const KeysScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  tabBar: {
-    padding: SPACING.gutter,
-    borderBottomWidth: 1,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.surface,
-  },
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   sidePane: { width: 410, borderRightWidth: 1, borderColor: COLORS.border },

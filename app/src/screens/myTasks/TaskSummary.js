@@ -7,9 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import Text from '../../components/base/Text.js';
 import Touchable from '../../components/base/Touchable.js';
 import Row from '../../components/layout/Row.js';
-import NumberPlate from '../../components/vehicle/NumberPlate.js';
+import PlateAndKey from '../../components/vehicle/PlateAndKey.js';
 import VehicleFlags from '../../components/vehicle/VehicleFlags.js';
-import VehicleKeyTag from '../../components/vehicle/VehicleKeyTag.js';
 import VehicleThumbnail from '../../components/vehicle/VehicleThumbnail.js';
 import { COLORS, RADII, SPACING } from '../../constants/theme.js';
 import { useOpenVehicle } from '../../hooks/useOpenVehicle.js';
@@ -35,10 +34,7 @@ const TaskSummary = ({ vehicle, task, now, style }) => {
       <Row gap={SPACING.gutter}>
         <VehicleThumbnail vehicle={vehicle} size={64} />
         <View style={styles.details}>
-          <Row style={styles.identity}>
-            <NumberPlate vehicle={vehicle} />
-            <VehicleKeyTag vehicle={vehicle} />
-          </Row>
+          <PlateAndKey vehicle={vehicle} />
           <Text variant="label" color={COLORS.text} numberOfLines={1}>
             {joinCaption([TASK_TYPE_LABELS[task.type], formatMakeAndModel(vehicle)])}
           </Text>
@@ -47,7 +43,11 @@ const TaskSummary = ({ vehicle, task, now, style }) => {
           </Text>
         </View>
       </Row>
-      <VehicleFlags vehicle={vehicle} now={now} />
+      <VehicleFlags vehicle={vehicle} now={now}>
+        {otherTasksText !== '' && (
+          <Text variant="detail" color={COLORS.warning}>{`Also open: ${otherTasksText}`}</Text>
+        )}
+      </VehicleFlags>
       {vehicle.signoffRejection && (
         <Text
           variant="detail"
@@ -60,17 +60,13 @@ const TaskSummary = ({ vehicle, task, now, style }) => {
           {task.note}
         </Text>
       )}
-      {otherTasksText !== '' && (
-        <Text variant="detail" color={COLORS.warning}>{`Also open: ${otherTasksText}`}</Text>
-      )}
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.xs, borderRadius: RADII.md },
-  details: { flex: 1 },
-  identity: { justifyContent: 'space-between' },
+  summary: { gap: SPACING.sm, borderRadius: RADII.md },
+  details: { flex: 1, gap: 2 },
 });
 
 export default TaskSummary;

@@ -1,7 +1,7 @@
 import { formatCount } from '@keyrail/domain/formatting';
 import { format } from 'date-fns/format';
 
-import Text from '../../components/base/Text.js';
+import Badge from '../../components/display/Badge.js';
 import Card from '../../components/display/Card.js';
 import { COLORS } from '../../constants/theme.js';
 import ColumnChart from './ColumnChart.js';
@@ -28,7 +28,7 @@ const DaysToReadyCard = ({ overview, onOpenGroup, style }) => {
   return (
     <Card
       title="Days from arrival to ready"
-      accessory={<Text variant="caption">{`- - Target ${targetDays}`}</Text>}
+      accessory={<Badge label={`Target ${targetDays}`} icon="more-horiz" />}
       style={style}
     >
       {report?.readyCount > 0 ? (

@@ -28,7 +28,13 @@ const UrgentVehiclesCard = ({ overview: { vehicles, targetDays, now } }) => {
       ) : (
         <View>
           {entries.slice(0, rowCount).map(({ vehicle, reason, detail }) => (
-            <UrgentVehicleRow key={vehicle.id} vehicle={vehicle} reason={reason} detail={detail} />
+            <UrgentVehicleRow
+              key={vehicle.id}
+              vehicle={vehicle}
+              reason={reason}
+              detail={detail}
+              now={now}
+            />
           ))}
         </View>
       )}

@@ -21,7 +21,7 @@ const ProfileCard = () => {
       <Row gap={SPACING.gutter}>
         <Avatar name={displayName} size={52} tone="red" />
         <View style={styles.identity}>
-          <Row>
+          <Row wrap gap={SPACING.xs}>
             <Text variant="subheading" numberOfLines={2} style={styles.name}>
               {displayName}
             </Text>
@@ -40,7 +40,7 @@ const ProfileCard = () => {
 
 const styles = StyleSheet.create({
   identity: { flex: 1 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, marginRight: SPACING.xs },
 });
 
 export default ProfileCard;

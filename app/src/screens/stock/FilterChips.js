@@ -9,10 +9,8 @@ import ChipRow from '../../components/inputs/ChipRow.js';
 import { COLORS, SPACING } from '../../constants/theme.js';
 import { useBreakpoint } from '../../hooks/useBreakpoint.js';
 import { ARCHIVED_FILTER } from './boardFilter.js';
-import SpreadsheetMenu from './SpreadsheetMenu.js';
 
-/** `onExport` is used on a phone, where the spreadsheet menu shares this line. */
-const FilterChips = ({ vehicles, filter, onChange, onExport }) => {
+const FilterChips = ({ vehicles, filter, onChange }) => {
   const { isPhone } = useBreakpoint();
   // A mouse cannot easily scroll sideways, so wider screens can wrap the chips instead.
   const [isExpanded, setIsExpanded] = useState(false);
@@ -24,7 +22,7 @@ const FilterChips = ({ vehicles, filter, onChange, onExport }) => {
 
   return (
     <View style={styles.row}>
-      <View style={styles.chipArea}>
+      <View style={[styles.chipArea, !isPhone && styles.divided]}>
         <ChipRow
           label="Filters"
           overflow={isExpanded && !isPhone ? 'wrap' : 'scroll'}
@@ -41,9 +39,7 @@ const FilterChips = ({ vehicles, filter, onChange, onExport }) => {
           <Chip label={STAGE_LABELS.archived} {...getChipProps(ARCHIVED_FILTER)} />
         </ChipRow>
       </View>
-      {isPhone ? (
-        <SpreadsheetMenu onExport={onExport} />
-      ) : (
+      {!isPhone && (
         <IconButton
           icon={isExpanded ? 'expand-less' : 'expand-more'}
           label="All filters"
@@ -57,7 +53,8 @@ const FilterChips = ({ vehicles, filter, onChange, onExport }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
-  chipArea: { flex: 1, borderRightWidth: 1, borderColor: COLORS.border },
+  chipArea: { flex: 1 },
+  divided: { borderRightWidth: 1, borderColor: COLORS.border },
   chips: { paddingHorizontal: SPACING.gutter },
 });
 

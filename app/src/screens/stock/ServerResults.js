@@ -44,7 +44,13 @@ const ServerResults = ({ query, filter, onOpen }) => {
           params={{ q: query }}
           listName="events"
           renderItem={(event) => (
-            <HistoryResultRow key={event.id} event={event} now={now} onOpen={onOpen} />
+            <HistoryResultRow
+              key={event.id}
+              event={event}
+              query={query}
+              now={now}
+              onOpen={onOpen}
+            />
           )}
         />
       )}

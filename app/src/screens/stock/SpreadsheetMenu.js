@@ -4,7 +4,7 @@ import IconButton from '../../components/buttons/IconButton.js';
 import OptionPicker from '../../components/overlays/OptionPicker.js';
 import { useSpreadsheetActions } from './useSpreadsheetActions.js';
 
-/** Import and Export on a phone, whose header has no room for them. */
+/** Import and Export below desk width, where the header has no room for their labels. */
 const SpreadsheetMenu = ({ onExport }) => {
   const [isOpen, setIsOpen] = useState(false);
   const actions = useSpreadsheetActions(onExport);

@@ -1,5 +1,6 @@
 import { formatCount } from '@keyrail/domain/formatting';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import Button from '../../components/buttons/Button.js';
 import EmptyState from '../../components/feedback/EmptyState.js';
@@ -29,7 +30,7 @@ const StockEmptyState = ({ query, hiddenMatchCount, onShowAll }) => {
 
   if (hiddenMatchCount > 0) {
     return (
-      <EmptyState icon="filter-list" title="No cars match this filter">
+      <EmptyState title="No cars match this filter" style={styles.compact}>
         <Button
           label={`Show ${formatCount(hiddenMatchCount, 'other car')}`}
           variant="outline"
@@ -41,9 +42,9 @@ const StockEmptyState = ({ query, hiddenMatchCount, onShowAll }) => {
   if (query) {
     return (
       <EmptyState
-        icon="search-off"
         title={`Nothing in stock matches “${query}”`}
-        message="Try a key number, part of a registration, or a make."
+        message="Try a key, part of a reg, or a make."
+        style={styles.compact}
       />
     );
   }
@@ -64,5 +65,10 @@ const StockEmptyState = ({ query, hiddenMatchCount, onShowAll }) => {
     </EmptyState>
   );
 };
+
+const styles = StyleSheet.create({
+  // Keeps the archive and history results that follow above the keyboard.
+  compact: { flexGrow: 0 },
+});
 
 export default StockEmptyState;

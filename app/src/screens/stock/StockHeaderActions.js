@@ -1,10 +1,8 @@
 import HeaderAction from '../../components/layout/HeaderAction.js';
-import { useBreakpoint } from '../../hooks/useBreakpoint.js';
 import CheckInButton from './CheckInButton.js';
 import { useSpreadsheetActions } from './useSpreadsheetActions.js';
 
 const StockHeaderActions = ({ onExport }) => {
-  const { isDesk } = useBreakpoint();
   const actions = useSpreadsheetActions(onExport);
 
   return (
@@ -12,7 +10,7 @@ const StockHeaderActions = ({ onExport }) => {
       {actions.map((action) => (
         <HeaderAction key={action.label} {...action} />
       ))}
-      {isDesk && <CheckInButton />}
+      <CheckInButton />
     </>
   );
 };

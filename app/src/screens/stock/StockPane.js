@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import ExportSheet from '../../components/export/ExportSheet.js';
 import SearchField from '../../components/inputs/SearchField.js';
+import Row from '../../components/layout/Row.js';
 import VehicleList from '../../components/vehicle/VehicleList.js';
 import PlateScanButton from '../../components/vehicleForm/PlateScanButton.js';
 import { ROUTES } from '../../constants/routes.js';
@@ -14,6 +15,7 @@ import { ARCHIVED_FILTER, filterVehicles } from './boardFilter.js';
 import CheckInButton from './CheckInButton.js';
 import FilterChips from './FilterChips.js';
 import ServerResults from './ServerResults.js';
+import SpreadsheetMenu from './SpreadsheetMenu.js';
 import StockEmptyState from './StockEmptyState.js';
 import { useBoardKeyboard } from './useBoardKeyboard.js';
 
@@ -38,7 +40,7 @@ const StockPane = ({
     (vehicleId) =>
       isPhone
         ? navigation.navigate(ROUTES.vehicle, { vehicleId })
-        : navigation.setParams({ vehicleId }),
+        : navigation.navigate(ROUTES.stock, { vehicleId }, { merge: true }),
     [isPhone, navigation],
   );
 
@@ -67,27 +69,27 @@ const StockPane = ({
         role={Platform.select({ web: 'search' })}
         style={[styles.toolbar, isPhone && styles.phoneToolbar]}
       >
-        <SearchField
-          ref={searchRef}
-          label="Search stock"
-          placeholder="Key, reg, last six, make or model"
-          maxLength={100}
-          value={query}
-          onChangeText={changeQuery}
-          suffix={
-            <PlateScanButton
-              onRead={searchScannedPlate}
-              onFailure={() => searchRef.current?.focus()}
-            />
-          }
-          style={styles.searchField}
-        />
-        <FilterChips
-          vehicles={vehicles}
-          filter={filter}
-          onChange={onFilterChange}
-          onExport={onExportOpen}
-        />
+        <Row gap={0} style={[styles.searchRow, isDesk && styles.deskSearchRow]}>
+          <SearchField
+            ref={searchRef}
+            label="Search stock"
+            placeholder={
+              isDesk ? 'Key, reg, last six, make or model' : 'Key, reg, last six or model'
+            }
+            maxLength={100}
+            value={query}
+            onChangeText={changeQuery}
+            suffix={
+              <PlateScanButton
+                onRead={searchScannedPlate}
+                onFailure={() => searchRef.current?.focus()}
+              />
+            }
+            style={styles.searchField}
+          />
+          {!isDesk && <SpreadsheetMenu onExport={onExportOpen} />}
+        </Row>
+        <FilterChips vehicles={vehicles} filter={filter} onChange={onFilterChange} />
       </View>
       <VehicleList
         vehicles={results}
@@ -119,7 +121,9 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.surface,
   },
-  searchField: { marginHorizontal: SPACING.gutter },
+  searchRow: { marginLeft: SPACING.gutter, marginRight: SPACING.xs },
+  deskSearchRow: { marginRight: SPACING.gutter },
+  searchField: { flex: 1 },
 });
 
 export default StockPane;

@@ -39,7 +39,7 @@ const StockScreen = ({ navigation, route }) => {
       onBack={closeDetail}
       logo={!isDesk && workspace && <WorkspaceLogo workspace={workspace} size={32} />}
       titleAccessory={<NoKeyTotal vehicles={vehicles} onPress={() => setFilter('no_key')} />}
-      actions={!isPhone && <StockHeaderActions onExport={openExport} />}
+      actions={isDesk && <StockHeaderActions onExport={openExport} />}
     >
       <View style={styles.panes}>
         <Activity mode={isDetailOnly ? 'hidden' : 'visible'}>

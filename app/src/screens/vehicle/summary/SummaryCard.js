@@ -1,4 +1,4 @@
-import { formatCount, formatMakeAndModel, joinCaption } from '@keyrail/domain/formatting';
+import { formatCount, joinCaption } from '@keyrail/domain/formatting';
 import { formatStockAge } from '@keyrail/domain/time';
 import { isLive } from '@keyrail/domain/vehicle';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ import NumberPlate from '../../../components/vehicle/NumberPlate.js';
 import StageBadge from '../../../components/vehicle/StageBadge.js';
 import { SPACING } from '../../../constants/theme.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { formatVehicleCaption } from '../../../utils/vehicleCaption.js';
+import { formatVehicleCaption, formatVehicleName } from '../../../utils/vehicleCaption.js';
 import KeyNumberControl from './KeyNumberControl.js';
 
 /** The plate, the key and the photos. `photoLoad` is `{ isLoading, error }` of the photo list. */
@@ -31,7 +31,7 @@ const SummaryCard = ({ vehicle, photos, photoLoad, children }) => {
               <StageBadge stage={vehicle.stage} />
             </Row>
             <Text variant="heading" headingLevel={2}>
-              {formatMakeAndModel(vehicle) || 'No make or model'}
+              {formatVehicleName(vehicle)}
             </Text>
           </View>
           {isLive(vehicle) && <KeyNumberControl vehicle={vehicle} />}
