@@ -1,6 +1,6 @@
 import { checkIn } from '../support/stock.js';
+import { getButton, getField } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, getField } from './support/vehicleForm.js';
 import { getVehicleDetail } from './support/vehiclePage.js';
 
 const MAX_TAB_COUNT = 25;

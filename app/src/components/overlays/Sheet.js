@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '../../constants/theme.js';
+import { ScreenFocusContext } from '../../context/ScreenFocusContext.js';
 import { useBreakpoint } from '../../hooks/useBreakpoint.js';
 import AppModal from './AppModal.js';
 import SheetPanel from './SheetPanel.js';
@@ -14,15 +16,12 @@ import ToastHost from './ToastHost.js';
 const Sheet = ({ visible = true, title, onClose, ...panelProps }) => {
   const { isPhone } = useBreakpoint();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  // A modal would otherwise stay above the screen that Back or a notification has opened.
+  const isScreenFocused = useContext(ScreenFocusContext);
+  if (!visible || !isScreenFocused) return null;
 
   return (
-    <AppModal
-      transparent
-
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

@@ -1,11 +1,12 @@
 import * as Clipboard from 'expo-clipboard';
-import { Platform, Share } from 'react-native';
+import { Share } from 'react-native';
 
 import { useServices } from '../../context/SyncProvider.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useServerRequest } from '../../hooks/useServerRequest.js';
 import { useWorkspace } from '../../hooks/useTeam.js';
 import { showErrorToast, showToast } from '../../utils/toast.js';
+import { getWebAppUrl } from '../../utils/webAppUrl';
 
 const copyText = async (text, successMessage) => {
   if (await Clipboard.setStringAsync(text)) showToast(successMessage);
@@ -20,11 +21,9 @@ export const useInviteCode = ({ onRegenerated }) => {
   const copyCode = () => copyText(inviteCode, 'Invite code copied');
 
   const shareInvitation = async () => {
-    // A phone has no page address. Its server also serves the web app.
-    const webAppUrl = Platform.OS === 'web' ? `${window.location.origin}/` : api.resolveUrl('/');
     const message =
       `Join ${name} on Keyrail. Sign in with your work email in the app or at ` +
-      `${webAppUrl} and enter the invite code ${inviteCode}`;
+      `${getWebAppUrl(api)} and enter the invite code ${inviteCode}`;
     try {
       await Share.share({ message });
     } catch (error) {
