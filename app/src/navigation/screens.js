@@ -4,7 +4,6 @@ import CheckInScreen from '../screens/checkIn/CheckInScreen.js';
 import NotFoundScreen from '../screens/common/NotFoundScreen.js';
 import MyTasksScreen from '../screens/myTasks/MyTasksScreen.js';
 import StockScreen from '../screens/stock/StockScreen.js';
-import UnsentChangesScreen from '../screens/unsent/UnsentChangesScreen.js';
 import VehicleScreen from '../screens/vehicle/VehicleScreen.js';
 import { OVERVIEW_CHUNK, SECONDARY_CHUNK, defineLazyScreen } from './chunks/screenChunks.js';
 
@@ -201,7 +200,7 @@ const SCREENS = [
   },
   {
     name: ROUTES.unsent,
-    component: UnsentChangesScreen,
+    ...defineLazyScreen(SECONDARY_CHUNK, 'UnsentChangesScreen'),
     placement: 'stack',
     path: 'unsent',
     title: 'Unsent changes',

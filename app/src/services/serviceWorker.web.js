@@ -1,13 +1,10 @@
-import { Workbox } from 'workbox-window';
-
 import { showToast } from '../utils/toast.js';
 
 // Registration and update checks fail while offline. The next launch or focus repeats them.
 const ignoreFailure = () => {};
 
-/** Lets the app open offline. A new release loads at launch or on request, never while typing. */
-export const registerServiceWorker = () => {
-  if (!('serviceWorker' in navigator)) return;
+const startWorkbox = async () => {
+  const { Workbox } = await import('workbox-window');
   const workbox = new Workbox('/sw.js');
 
   const loadNewRelease = () => {
@@ -25,5 +22,10 @@ export const registerServiceWorker = () => {
   });
 
   window.addEventListener('focus', () => workbox.update().catch(ignoreFailure));
-  workbox.register().catch(ignoreFailure);
+  await workbox.register();
+};
+
+/** Lets the app open offline. A new release loads at launch or on request, never while typing. */
+export const registerServiceWorker = () => {
+  if ('serviceWorker' in navigator) startWorkbox().catch(ignoreFailure);
 };

@@ -13,3 +13,4 @@ export { default as WorkspaceSetupScreen } from '../../screens/onboarding/Worksp
 export { default as InboxScreen } from '../../screens/inbox/InboxScreen.js';
 export { default as SettingsScreen } from '../../screens/settings/SettingsScreen.js';
 export { default as TeamScreen } from '../../screens/team/TeamScreen.js';
+export { default as UnsentChangesScreen } from '../../screens/unsent/UnsentChangesScreen.js';
