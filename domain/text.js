@@ -4,7 +4,7 @@ export const splitFoldedWords = (text) =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .split(/[^a-z0-9]+/)
+    .split(/[^\p{L}0-9]+/u)
     .filter(Boolean);
 
 /** A comparison key that ignores case, accents, spaces and punctuation. */

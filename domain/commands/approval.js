@@ -13,9 +13,10 @@ export const requestSignoff = (change) => {
   openSignoff(change);
 };
 
-const approveSignoff = ({ vehicle, command }) => {
-  vehicle.signedOffAt = command.madeAt;
-  if (!isImportedAsPrepared(vehicle)) vehicle.firstReadyAt ??= command.madeAt;
+const approveSignoff = ({ vehicle, command }, approval) => {
+  // A device with a slow clock must not date a sign-off before its request or the arrival.
+  vehicle.signedOffAt = [command.madeAt, approval.createdAt, vehicle.createdAt].sort().pop();
+  if (!isImportedAsPrepared(vehicle)) vehicle.firstReadyAt ??= vehicle.signedOffAt;
 };
 
 const rejectSignoff = (change) => {
@@ -38,7 +39,7 @@ export const decideApproval = (change) => {
 
   closeApproval(change, approval, state, reason);
   if (approval.kind === 'prep_signoff') {
-    if (state === 'approved') approveSignoff(change);
+    if (state === 'approved') approveSignoff(change, approval);
     else rejectSignoff(change);
   } else if (state === 'approved') {
     approveMileageCorrection(change, approval);

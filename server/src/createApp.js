@@ -1,3 +1,4 @@
+import { parse as parseQueryString } from 'node:querystring';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
@@ -10,12 +11,19 @@ import { MIN_COMPRESSED_BYTE_COUNT } from './sync/sharedPrefix.js';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
+/** A blank parameter, as in `?limit=`, counts as absent. */
+const parseQuery = (queryString) =>
+  Object.fromEntries(
+    Object.entries(parseQueryString(queryString)).filter(([, value]) => value !== ''),
+  );
+
 /** The Express application: the API under /api, and the built web app everywhere else. */
 export const createApp = (context) => {
   const { settings } = context;
   const app = express();
   app.request.context = context;
   app.set('trust proxy', settings.trustProxy);
+  app.set('query parser', parseQuery);
   app.disable('etag');
   app.disable('x-powered-by');
 

@@ -74,6 +74,13 @@ test('stage narrows a search to archived cars', async () => {
   assert.deepEqual(models, ['Focus']);
 });
 
+test('blank query parameters take their defaults', async () => {
+  assert.deepEqual(
+    await searchVehicles({ q: '', stage: '', limit: '', cursor: '' }),
+    await searchVehicles({}),
+  );
+});
+
 test('invalid query parameters are refused', async () => {
   const paths = ['/vehicles?limit=501', '/vehicles?cursor=x', '/vehicles?q=%00', '/history?q=ab'];
   const statuses = await listStatuses(paths.map((path) => team.prep.get(path)));
@@ -93,6 +100,7 @@ for (const [q, text] of [
   ['A1 BC', 'Was A1BC'],
   ['42310', 'Cambelt done at 42,310'],
   ['BUMPER skoda', 'Škoda badge loose on the bumper'],
+  ['подряпина', 'Подряпина на дверях'],
 ]) {
   test(`history search for "${q}" finds "${text}"`, async () => {
     const admin = await createComments([text, 'Rear bumper is fine']);

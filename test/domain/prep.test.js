@@ -160,3 +160,9 @@ test('a vehicle imported as ready never gains a first ready time', () => {
 test('a vehicle imported as in_prep keeps that stage with no task started', () => {
   assert.equal(importVehicle('in_prep').stage, 'in_prep');
 });
+
+test('a sign-off from a device with a slow clock is dated at its request', () => {
+  const options = { madeAt: buildTime('07:00') };
+  const { vehicle } = decideFirstApproval(buildPreparedVehicle(), { state: 'approved' }, options);
+  assert.equal(vehicle.firstReadyAt, buildTime('12:00'));
+});

@@ -1,11 +1,6 @@
 import { STAGES } from '@keyrail/domain/constants';
 import { parseInput } from '@keyrail/domain/schemas/parseInput';
-import {
-  allowBlank,
-  createLineSchema,
-  timeSchema,
-  uuidSchema,
-} from '@keyrail/domain/schemas/primitives';
+import { createLineSchema, timeSchema, uuidSchema } from '@keyrail/domain/schemas/primitives';
 import { SEARCH_RANKS } from '@keyrail/domain/search';
 import { z } from 'zod/v3';
 import { listVehiclePhotos } from '../models/photos.js';
@@ -19,7 +14,7 @@ const listQuerySchema = createPageSchema({
   id: uuidSchema,
 }).extend({
   q: createLineSchema('A search', MAX_SEARCH_LENGTH).default(''),
-  stage: allowBlank(z.enum(STAGES)).default(null),
+  stage: z.enum(STAGES).nullable().default(null),
 });
 
 export const getVehicles = async (request, response) => {

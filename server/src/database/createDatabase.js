@@ -9,7 +9,7 @@ import { createKeyedQueue } from './keyedQueue.js';
 const RESTRICTED_ROLE = 'pg_database_owner';
 const IDLE_TIMEOUT_MS = 60_000;
 // Without it, a write on a silently dropped connection blocks its workspace until TCP gives up.
-const QUERY_TIMEOUT_MS = 60_000;
+const QUERY_TIMEOUT_MS = 30_000;
 
 const createPool = (config, logger) => {
   const pool = new pg.Pool({

@@ -1,4 +1,4 @@
-import { allowBlank, createIntegerSchema } from '@keyrail/domain/schemas/primitives';
+import { createIntegerSchema } from '@keyrail/domain/schemas/primitives';
 import { z } from 'zod/v3';
 
 export const MAX_SEARCH_LENGTH = 200;
@@ -24,9 +24,12 @@ export const createPageSchema = (positionShape) =>
       MAX_PAGE_SIZE,
       `limit must be from 1 to ${MAX_PAGE_SIZE}.`,
     ).default(DEFAULT_PAGE_SIZE),
-    cursor: allowBlank(z.string().transform(decodeCursor).pipe(z.object(positionShape))).default(
-      null,
-    ),
+    cursor: z
+      .string()
+      .transform(decodeCursor)
+      .pipe(z.object(positionShape))
+      .nullable()
+      .default(null),
   });
 
 /** Calls `listRows({ after, limit })` for one row more than a page, to learn if a page follows. */
