@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme.js';
@@ -13,18 +13,17 @@ const flattenSection = ({ title, items }) =>
 /** `sections` is `[{title, items}]`. A section without items is left out. */
 const SectionedList = ({ sections, renderItem, ...listProps }) => {
   const items = useMemo(() => sections.flatMap(flattenSection), [sections]);
+  const renderHeadingOrItem = useCallback(
+    ({ item }) =>
+      item.heading ? <SectionHeading {...item.heading} style={styles.heading} /> : renderItem(item),
+    [renderItem],
+  );
 
   return (
     <PageList
       data={items}
       getItemType={getItemType}
-      renderItem={({ item }) =>
-        item.heading ? (
-          <SectionHeading {...item.heading} style={styles.heading} />
-        ) : (
-          renderItem(item)
-        )
-      }
+      renderItem={renderHeadingOrItem}
       {...listProps}
     />
   );
@@ -34,4 +33,4 @@ const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });
 
-export default SectionedList;
+export default memo(SectionedList);

@@ -3,6 +3,9 @@ import { FlashList } from '@shopify/flash-list';
 import { Activity, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+// FlashList's default in a browser, 500, renders more rows off a phone's screen than on it.
+const DRAW_DISTANCE = 200;
+
 /**
  * react-native-web calls `onLayout` after a timeout, when the cell may have been recycled. FlashList
  * throws if the old handler's index is past the end of the new data, so this calls the latest one.
@@ -26,7 +29,7 @@ const ListCell = ({ index, onLayout, ...viewProps }) => {
  */
 const VirtualList = (listProps) => (
   <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>
-    <FlashList CellRendererComponent={ListCell} {...listProps} />
+    <FlashList CellRendererComponent={ListCell} drawDistance={DRAW_DISTANCE} {...listProps} />
   </Activity>
 );
 

@@ -1,5 +1,5 @@
 import { formatNumber } from '@keyrail/domain/formatting';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import Badge from '../../components/display/Badge.js';
@@ -37,6 +37,11 @@ const KeyCabinet = ({ vehicles, keyActions }) => {
   const tagWidth = getTagWidth(keyedVehicles) * fontScale;
   const columnCount = Math.max(2, Math.floor(cabinetWidth / tagWidth));
 
+  const renderTag = useCallback(
+    ({ item }) => <CabinetTag vehicle={item} onSelect={setSelectedId} />,
+    [],
+  );
+
   const handleLayout = ({ nativeEvent: { layout } }) => {
     // A screen that another one covers has no width.
     if (layout.width > 0) setCabinetWidth(layout.width);
@@ -63,7 +68,7 @@ const KeyCabinet = ({ vehicles, keyActions }) => {
             message="Give a car a key number and its tag hangs here."
           />
         }
-        renderItem={({ item }) => <CabinetTag vehicle={item} onSelect={setSelectedId} />}
+        renderItem={renderTag}
       />
       {selectedVehicle && (
         <KeySheet

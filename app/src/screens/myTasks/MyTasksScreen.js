@@ -1,6 +1,6 @@
 import { TASK_STATUS_LABELS } from '@keyrail/domain/labels';
 import { groupMemberTasks } from '@keyrail/domain/myTasks';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import GoToStockButton from '../../components/buttons/GoToStockButton.js';
@@ -24,19 +24,8 @@ const buildSections = (vehicles, member, now) =>
     items: entries.map(({ vehicle, task }) => ({ id: task.id, vehicle, task })),
   }));
 
-const MyTasksScreen = () => {
-  const vehicles = useVehicles();
-  const member = useCurrentMember();
-  const isStockLoaded = useIsStockLoaded();
-  const now = useNow();
-  const { advanceTask, isReordering } = useTaskAdvance();
-  const [noteTarget, setNoteTarget] = useState(null);
-  const sections = useMemo(
-    () => (member ? buildSections(vehicles, member, now) : []),
-    [vehicles, member, now],
-  );
-
-  const emptyState = isStockLoaded ? (
+const EmptyTaskList = () =>
+  useIsStockLoaded() ? (
     <EmptyState
       icon="done-all"
       tone="green"
@@ -49,22 +38,40 @@ const MyTasksScreen = () => {
     <LoadingState message="Loading tasks" />
   );
 
+const MyTasksScreen = () => {
+  const vehicles = useVehicles();
+  const member = useCurrentMember();
+  const now = useNow();
+  const { advanceTask, isReordering } = useTaskAdvance();
+  const [noteTarget, setNoteTarget] = useState(null);
+  const sections = useMemo(
+    () => (member ? buildSections(vehicles, member, now) : []),
+    [vehicles, member, now],
+  );
+
+  const renderTask = useCallback(
+    ({ vehicle, task }) => (
+      <TaskCard
+        vehicle={vehicle}
+        task={task}
+        now={now}
+        onAdvance={advanceTask}
+        onEditNote={setNoteTarget}
+      />
+    ),
+    [now, advanceTask],
+  );
+
   return (
     <ScreenFrame title="My tasks">
-      <View style={[styles.column, isReordering && styles.inactive]}>
+      <View style={styles.column}>
         <SectionedList
           sections={sections}
-          ListEmptyComponent={emptyState}
-          renderItem={({ vehicle, task }) => (
-            <TaskCard
-              vehicle={vehicle}
-              task={task}
-              now={now}
-              onAdvance={advanceTask}
-              onEditNote={setNoteTarget}
-            />
-          )}
+          ListEmptyComponent={EmptyTaskList}
+          renderItem={renderTask}
         />
+        {/* Takes the touches. Changing the list's own pointerEvents would restyle every card. */}
+        {isReordering && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
       {noteTarget && <TaskNoteSheet {...noteTarget} onClose={() => setNoteTarget(null)} />}
     </ScreenFrame>
@@ -73,7 +80,6 @@ const MyTasksScreen = () => {
 
 const styles = StyleSheet.create({
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.page },
-  inactive: { pointerEvents: 'none' },
 });
 
 export default MyTasksScreen;
