@@ -15,6 +15,8 @@ export default defineConfig({
   use: {
     launchOptions: getChromiumLaunchOptions(),
     actionTimeout: 30_000,
+    // A service worker downloads the whole build again. Tests that reload offline allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

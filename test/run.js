@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 
 import { SetupError, runMaintenanceQuery } from '../dev/database.js';
@@ -12,13 +13,18 @@ const nodeTestFiles = NODE_TEST_DIRECTORIES.flatMap((directory) =>
     .map((fileName) => `${directory}/${fileName}`),
 );
 
-// A concurrency of 2 keeps the tests within 40 database connections.
-const COMMANDS = [
-  `node --test --test-concurrency=2 --test-reporter=spec ${nodeTestFiles.join(' ')}`,
-  'npm run test:native',
-  'npm run build',
-  'node dev/buildWeb.js',
-  'npx playwright test',
+/** The phases run in order, and the commands of one phase run concurrently. */
+const PHASES = [
+  [
+    // A concurrency of 2 keeps the tests within 40 database connections.
+    `node --test --test-concurrency=2 --test-reporter=spec ${nodeTestFiles.join(' ')}`,
+    'npm run build && node dev/buildWeb.js',
+  ],
+  // One process for each platform, because Jest's workers would all compile the same files.
+  ['iOS', 'Android'].map(
+    (project) => `npm run test:native -- --runInBand --selectProjects ${project}`,
+  ),
+  ['npx playwright test'],
 ];
 
 const checkPrerequisites = async () => {
@@ -32,8 +38,14 @@ const checkPrerequisites = async () => {
   }
 };
 
+/** Resolves to the exit code of `command`, or to null if a signal ended it. */
+const runCommand = async (command) => {
+  const [exitCode] = await once(spawn(command, { shell: true, stdio: 'inherit' }), 'exit');
+  return exitCode;
+};
+
 await checkPrerequisites();
-for (const command of COMMANDS) {
-  const { status } = spawnSync(command, { shell: true, stdio: 'inherit' });
-  if (status !== 0) process.exit(status ?? 1);
+for (const commands of PHASES) {
+  const exitCodes = await Promise.all(commands.map(runCommand));
+  if (exitCodes.some((exitCode) => exitCode !== 0)) process.exit(1);
 }

@@ -41,7 +41,7 @@ test('acceptance check 9: an offline check-in survives a reload and reaches anot
   openDevice,
 }) => {
   const otherPage = await openDevice({ user: team.manager });
-  const page = await openDevice({ user: team.sales, path: '/check-in' });
+  const page = await openDevice({ user: team.sales, path: '/check-in', serviceWorkers: 'allow' });
   await expect(getButton(page, 'Use 1')).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);

@@ -71,7 +71,7 @@ test('a lookup with no answer allows typing, and gives way to manual entry after
   team,
   openDevice,
 }) => {
-  const page = await openDevice({ user: team.sales, path: '/check-in', serviceWorkers: 'block' });
+  const page = await openDevice({ user: team.sales, path: '/check-in' });
   await page.route('**/api/lookup/**', () => {});
   await expect(getField(page, 'Registration')).toBeVisible();
   await page.clock.pauseAt(Date.now() + 60_000);

@@ -10,6 +10,8 @@ import { getVehicleDetail } from './support/vehiclePage.js';
 const NOTES = 'Scuff on the rear bumper';
 const OFFLINE_TEXT = 'Offline – changes will sync';
 
+test.use({ serviceWorkers: 'allow' });
+
 const fillCheckInForm = async (page, { vrm, keyNumber = '', photoCount = 0 }) => {
   await getButton(page, '+ Check in').click();
   await fillFields(page, {

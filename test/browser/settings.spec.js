@@ -37,7 +37,7 @@ test('a member changes their name', async ({ team, openDevice }) => {
 });
 
 test('signing out with unsent work asks first', async ({ team, openDevice }) => {
-  const page = await openDevice({ user: team.sales, path: '/check-in', serviceWorkers: 'block' });
+  const page = await openDevice({ user: team.sales, path: '/check-in' });
   await page.route('**/api/vehicles', (route) => route.abort());
   await fillFields(page, { Registration: 'AB12 CDE', Mileage: '42310' });
   await getButton(page, 'Save').click();

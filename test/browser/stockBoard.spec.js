@@ -1,13 +1,18 @@
-import { readBody } from '../support/apiClient.js';
-import { checkIn, createVehicleBatch, updateTask, updateVehicle } from '../support/stock.js';
+import {
+  addComment,
+  checkIn,
+  createVehicleBatch,
+  updateTask,
+  updateVehicle,
+} from '../support/stock.js';
+import { getButton } from './support/controls.js';
 import { VIEWPORTS } from './support/devices.js';
 import { expect, test } from './support/fixtures.js';
 import { listPlatesFromTop } from './support/lists.js';
-import { pickTaskStatus } from './support/vehiclePage.js';
+import { getVehicleRows } from './support/stockBoard.js';
+import { getVehicleDetail, pickTaskStatus } from './support/vehiclePage.js';
 
 const getSearchField = (page) => page.getByRole('searchbox', { name: 'Search stock' });
-const getRows = (page) => page.getByTestId('vehicle-row');
-const getDetailPane = (page) => page.getByRole('region', { name: 'Vehicle detail' });
 
 test('acceptance check 6: the car with key 14 is listed first for "14"', async ({
   team,
@@ -18,12 +23,12 @@ test('acceptance check 6: the car with key 14 is listed first for "14"', async (
   await checkIn(team.sales, { vrm: 'YK14RZT', keyNumber: '7' });
   await checkIn(team.sales, { vrm: 'DG73WPA', keyNumber: '31' });
   const page = await openDevice({ user: team.sales });
-  await expect(getRows(page)).toHaveCount(4);
+  await expect(getVehicleRows(page)).toHaveCount(4);
 
   await getSearchField(page).pressSequentially('14');
 
   await expect
-    .poll(() => listPlatesFromTop(getRows(page)))
+    .poll(() => listPlatesFromTop(getVehicleRows(page)))
     .toEqual(['AB12 CDE', 'SN68 KVO', 'YK14 RZT']);
 });
 
@@ -34,7 +39,7 @@ test('the header total opens the cars that have no key', async ({ team, openDevi
 
   await page.getByRole('button', { name: '1 no key' }).click();
 
-  await expect(getRows(page)).toHaveText([/SN68 KVO.*No key/]);
+  await expect(getVehicleRows(page)).toHaveText([/SN68 KVO.*No key/]);
 });
 
 test('a new search finds a car that the selected chip was hiding', async ({ team, openDevice }) => {
@@ -42,12 +47,12 @@ test('a new search finds a car that the selected chip was hiding', async ({ team
   const inPrep = await checkIn(team.sales, { vrm: 'SN68KVO' });
   await updateTask(team.prep, inPrep, 'mpc', { status: 'done' });
   const page = await openDevice({ user: team.sales });
-  await page.getByRole('button', { name: 'In prep 1', exact: true }).click();
-  await expect(getRows(page)).toHaveText([/SN68 KVO.*1\/4/]);
+  await getButton(page, 'In prep 1').click();
+  await expect(getVehicleRows(page)).toHaveText([/SN68 KVO.*1\/4/]);
 
   await getSearchField(page).fill('14');
 
-  await expect(getRows(page)).toHaveText([/AB12 CDE/]);
+  await expect(getVehicleRows(page)).toHaveText([/AB12 CDE/]);
 });
 
 test('search lists archived cars and history below the live results', async ({
@@ -57,7 +62,7 @@ test('search lists archived cars and history below the live results', async ({
   const archived = await checkIn(team.sales, { vrm: 'AB12CDE', make: 'Ford' });
   await updateVehicle(team.sales, archived, { stage: 'archived' });
   const live = await checkIn(team.sales, { vrm: 'SN68KVO' });
-  await readBody(team.sales.post(`/vehicles/${live.id}/comments`, { text: 'Parked by the Ford' }));
+  await addComment(team.sales, live, 'Parked by the Ford');
   const page = await openDevice({ user: team.sales });
 
   await getSearchField(page).fill('ford');
@@ -71,12 +76,12 @@ test('at a desk, "/", the arrow keys and Enter open a car', async ({ team, openD
   await checkIn(team.sales, { make: 'Ford', model: 'Focus' });
   await checkIn(team.sales, { make: 'Kia', model: 'Ceed' });
   const page = await openDevice({ user: team.sales, viewport: 'desk' });
-  await expect(getRows(page)).toHaveCount(3);
+  await expect(getVehicleRows(page)).toHaveCount(3);
 
   await page.keyboard.type('/ford');
   for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
 
-  await expect(getDetailPane(page)).toContainText('Ford Fiesta');
+  await expect(getVehicleDetail(page)).toContainText('Ford Fiesta');
   await expect(page).toHaveURL(`/stock/${fiesta.id}`);
 });
 
@@ -84,13 +89,13 @@ test('resizing keeps the selected car and the typed search', async ({ team, open
   await checkIn(team.sales, { make: 'Ford', model: 'Fiesta' });
   const page = await openDevice({ user: team.sales, viewport: 'tablet' });
   await getSearchField(page).fill('fie');
-  await getRows(page).click();
+  await getVehicleRows(page).click();
 
   await page.setViewportSize(VIEWPORTS.phone);
   await expect(getSearchField(page)).toBeHidden();
   await page.setViewportSize(VIEWPORTS.desk);
 
-  await expect(getDetailPane(page)).toContainText('Ford Fiesta');
+  await expect(getVehicleDetail(page)).toContainText('Ford Fiesta');
   await expect(getSearchField(page)).toHaveValue('fie');
 });
 
@@ -101,7 +106,7 @@ test('a covered board keeps its rows and its scroll position', async ({
 }) => {
   await createVehicleBatch(server, team, Array(200).fill({}));
   const page = await openDevice({ user: team.sales });
-  const rows = getRows(page);
+  const rows = getVehicleRows(page);
   await rows.first().hover();
   const [topPlate] = await listPlatesFromTop(rows);
   await page.mouse.wheel(0, 5000);

@@ -63,7 +63,7 @@ test('a task photo whose upload failed is sent again from its tile', async ({
 }) => {
   const vehicle = await checkIn(team.sales);
   const path = buildVehiclePath(vehicle);
-  const page = await openDevice({ user: team.prep, path, serviceWorkers: 'block' });
+  const page = await openDevice({ user: team.prep, path });
   const refusal = { status: 400, json: { code: 'invalid', message: 'The upload was cut off.' } };
   await page.route('**/api/photos', (route) => route.fulfill(refusal), { times: 1 });
   const bodywork = getTask(page, 'Bodywork');

@@ -1,6 +1,11 @@
 import { fileURLToPath } from 'node:url';
+import { UK_TIME_ZONE } from '@keyrail/domain/time';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const START_TIME = Date.parse('2027-01-08T09:00:00Z');
+
+// The workers inherit this. Screens show times in the time zone of the device.
+process.env.TZ = UK_TIME_ZONE;
 
 /** Name prefixes of the packages that ship ES modules or JSX. */
 const TRANSFORMED_PACKAGES = [
@@ -22,7 +27,11 @@ const createProject = (platform) => ({
   roots: ['<rootDir>/test/native'],
   testMatch: ['**/*.test.js'],
   // Timers advance only while a test waits, so no animation updates outside act().
-  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+  fakeTimers: {
+    enableGlobally: true,
+    now: START_TIME,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  },
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],

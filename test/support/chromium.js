@@ -11,6 +11,27 @@ const EXECUTABLE_NAMES = [
   'chrome',
 ];
 
+// Each browser context would otherwise start a renderer for its address bar, which takes as much
+// CPU as the app does. This list replaces Playwright's, so it repeats the entries that matter here.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
+const LAUNCH_ARGUMENTS = [
+  // Every host name except loopback fails to resolve, so no browser traffic leaves the machine.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+];
+
 const listCandidatePaths = () =>
   process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]
@@ -26,7 +47,5 @@ export const getChromiumLaunchOptions = () => {
       'Chromium was not found. Put Chromium or Chrome on PATH, or set CHROMIUM_PATH to its executable.',
     );
   }
-  // Every host name except loopback fails to resolve, so no browser traffic leaves the machine.
-  const args = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'];
-  return { executablePath, args };
+  return { executablePath, args: LAUNCH_ARGUMENTS };
 };

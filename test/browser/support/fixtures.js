@@ -6,16 +6,25 @@ import { createDeviceContext } from './devices.js';
 
 export { expect };
 
-export const test = baseTest.extend({
-  /** The argument of startTestServer. Override it with `test.use` to hand in a stand-in. */
-  serverOptions: [{}, { option: true }],
+const provideServer = async (options, provide) => {
+  const server = await startTestServer(options);
+  await provide(server);
+  await server.stop();
+};
 
-  /** The production server and web build, on a database of its own. */
-  server: async ({ serverOptions }, provide) => {
-    const server = await startTestServer(serverOptions);
-    await provide(server);
-    await server.stop();
-  },
+export const test = baseTest.extend({
+  workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    ({}, provide) => provideServer({}, provide),
+    { scope: 'worker' },
+  ],
+
+  /** The argument of startTestServer. With it, each test gets a server and a database of its own. */
+  serverOptions: [null, { option: true }],
+
+  /** The production server and web build. Tests that share it are isolated by their `team`. */
+  server: ({ serverOptions, workerServer }, provide) =>
+    serverOptions ? provideServer(serverOptions, provide) : provide(workerServer),
 
   /** `{workspace, admin, manager, sales, prep}`, each member with an API client. */
   team: async ({ server }, provide) => {
