@@ -1,5 +1,4 @@
 export const ROLES = ['admin', 'manager', 'sales', 'prep'];
-export const MEMBERSHIP_STATES = ['pending', 'active', 'rejected', 'suspended'];
 export const STAGES = ['arrived', 'in_prep', 'ready', 'sold', 'archived'];
 export const ARCHIVE_REASONS = ['sold', 'gone'];
 export const TASK_TYPES = ['mpc', 'photos', 'valet', 'bodywork'];
@@ -34,3 +33,5 @@ export const LIMITS = {
   photosPerCheckIn: 20,
   photosPerVehicle: 200,
 };
+
+export const KILOMETRES_PER_MILE = 1.609344;

@@ -2,7 +2,10 @@ import { createConflictError } from './errors.js';
 import { getVehicleIdentifier } from './identifiers.js';
 import { isLive } from './vehicle.js';
 
-export const DUPLICATE_VEHICLE_MESSAGE = 'Already in stock – open it?';
+/** No two live vehicles share a value of any of these. */
+export const UNIQUE_FIELDS = ['vrm', 'vin', 'keyNumber'];
+
+const DUPLICATE_VEHICLE_MESSAGE = 'Already in stock – open it?';
 
 /** Another live vehicle with the same non-empty value of `field`, or null. */
 export const findLiveMatch = (vehicle, field, otherVehicles) => {
@@ -13,7 +16,7 @@ export const findLiveMatch = (vehicle, field, otherVehicles) => {
 };
 
 /** A shared VRM or VIN blocks a write. A shared last six does not. */
-export const findDuplicateVehicle = (vehicle, otherVehicles) =>
+const findDuplicateVehicle = (vehicle, otherVehicles) =>
   findLiveMatch(vehicle, 'vrm', otherVehicles) ?? findLiveMatch(vehicle, 'vin', otherVehicles);
 
 const createDuplicateError = (code, message, { id, stage }) =>

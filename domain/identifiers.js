@@ -1,3 +1,5 @@
+export const IDENTIFIER_FIELDS = ['vrm', 'vin', 'lastSix'];
+
 export const VRM_PATTERN = /^[A-Z0-9]{2,8}$/;
 export const VIN_PATTERN = /^[A-HJ-NPR-Z0-9]{17}$/;
 export const LAST_SIX_PATTERN = /^[A-Z0-9]{6}$/;

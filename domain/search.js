@@ -30,7 +30,7 @@ const matchesEveryWord = ({ searchTokens }, words) =>
   words.length > 0 && words.every((word) => searchTokens.some((token) => token.includes(word)));
 
 /** One of SEARCH_RANKS, or null when `vehicle` does not match the parsed query. */
-export const getSearchRank = (vehicle, { keyNumber, identifier, words }) => {
+const getSearchRank = (vehicle, { keyNumber, identifier, words }) => {
   if (vehicle.keyNumber === keyNumber && isLive(vehicle)) return SEARCH_RANKS.exactKey;
 
   const { vrm, lastSix, vin } = vehicle;

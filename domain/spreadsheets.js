@@ -36,8 +36,6 @@ export const IMPORT_FIELD_LABELS = {
   conditionNotes: 'Notes',
 };
 
-export const IDENTIFIER_FIELDS = ['vrm', 'vin', 'lastSix'];
-
 /** The `headerLine` of a sheet that has no headings. */
 export const NO_HEADER_LINE = 0;
 

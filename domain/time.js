@@ -48,6 +48,10 @@ const getUkDayNumber = (time) => {
   return Date.UTC(year, month - 1, day) / DAY_MS;
 };
 
+/** The UK calendar date of `time`, as "2027-01-08". */
+export const formatUkDay = (time) =>
+  new Date(getUkDayNumber(time) * DAY_MS).toISOString().slice(0, 10);
+
 /** The number of UK midnights between `start` and `end`. */
 export const countUkDays = (start, end) => getUkDayNumber(end) - getUkDayNumber(start);
 

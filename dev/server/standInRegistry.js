@@ -5,8 +5,8 @@ import {
 } from '@keyrail/server/src/services/registry/lookupErrors.js';
 import { createCalendar } from '../demo/calendar.js';
 
-export const HANGING_VRM = 'SL08OWW';
-export const FAILING_VRM = 'ER12ROR';
+const HANGING_VRM = 'SL08OWW';
+const FAILING_VRM = 'ER12ROR';
 
 // Longer than the 8 s that the app waits.
 const HANG_DURATION_MS = 9000;

@@ -15,7 +15,7 @@ import { moveStage, updatePrepStage } from './stage.js';
 import { updateTask } from './task.js';
 
 /** `permission` is the minimum. A handler asserts more where it depends on the fields. */
-export const COMMAND_TYPES = {
+const COMMAND_TYPES = {
   checkIn: { handler: checkInVehicle, permission: 'checkIn', createsVehicle: true },
   importVehicle: { handler: importVehicle, permission: 'importStock', createsVehicle: true },
   editVehicle: { handler: editVehicle, permission: 'setKey' },

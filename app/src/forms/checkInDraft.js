@@ -1,13 +1,7 @@
 import { LIMITS } from '@keyrail/domain/constants';
-import { getLastSix } from '@keyrail/domain/identifiers';
+import { getLastSix, IDENTIFIER_FIELDS } from '@keyrail/domain/identifiers';
 
-import {
-  IDENTIFIER_FIELDS,
-  filterFields,
-  formatFormValues,
-  isBlank,
-  parseFieldValue,
-} from './formValues.js';
+import { filterFields, formatFormValues, isBlank, parseFieldValue } from './formValues.js';
 import { clearStatusDates } from './registryFields.js';
 
 /**
@@ -20,7 +14,7 @@ const EMPTY_DRAFT = { identifierKind: 'vrm', typed: {}, lookup: null, photos: []
 export const completeDraft = (storedDraft) => ({ ...EMPTY_DRAFT, ...storedDraft });
 
 /** `{ kind, identifier }`, with a null identifier while the typed one is blank or invalid. */
-export const getDraftQuery = ({ identifierKind, typed }) => ({
+const getDraftQuery = ({ identifierKind, typed }) => ({
   kind: identifierKind,
   identifier: parseFieldValue(identifierKind, typed[identifierKind]),
 });

@@ -25,7 +25,6 @@ const VALUE_FORMATTERS = {
   conditionNotes: String,
 };
 
-export const IDENTIFIER_FIELDS = ['vrm', 'vin', 'lastSix'];
 export const DESCRIPTION_FIELDS = ['colour', 'year', 'fuelType'];
 export const STATUS_FIELDS = ['taxStatus', 'motStatus'];
 export const CONDITION_FIELDS = ['mileage', 'keyNumber', 'conditionNotes'];

@@ -4,7 +4,7 @@ import { cacheLoaded, pageReceived, stockCleared } from './actions.js';
 import { mergeEntryEvents, mergeEntryPhotos } from './outboxEntry.js';
 
 /** `fetchedAt` is null while the details hold only what this device has added. */
-export const EMPTY_DETAILS = { photos: [], events: [], nextCursor: null, fetchedAt: null };
+const EMPTY_DETAILS = { photos: [], events: [], nextCursor: null, fetchedAt: null };
 
 /** Keeps an entry's photo and events visible from leaving the outbox until the next fetch. */
 const storeConfirmedEntry = (state, entry) => {

@@ -1,4 +1,5 @@
 import { applyCommand } from '@keyrail/domain/commands/applyCommand';
+import { UNIQUE_FIELDS } from '@keyrail/domain/duplicates';
 import { LIMITS } from '@keyrail/domain/constants';
 import { createForbiddenError, createInvalidError } from '@keyrail/domain/errors';
 import { parseCommandFields } from '@keyrail/domain/schemas/commands';
@@ -17,7 +18,6 @@ import {
 import { canQueueCommand } from './commandRequests.js';
 import { OUTBOX_VERSION } from './outbox.js';
 import { createSerialQueue } from './scheduling.js';
-import { UNIQUE_FIELDS } from './sendOrder.js';
 
 /** What the list of unsent changes and the timeline show for a command. */
 const describeResult = ({ vehicle: { vrm, lastSix }, events }) => ({

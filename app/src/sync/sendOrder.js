@@ -1,7 +1,5 @@
+import { UNIQUE_FIELDS } from '@keyrail/domain/duplicates';
 import { isCheckInEntry, isPhotoEntry } from '../store/outboxEntry.js';
-
-/** The fields that no two live vehicles share. */
-export const UNIQUE_FIELDS = ['vrm', 'vin', 'keyNumber'];
 
 const isArchiving = ({ fields }) => fields.stage === 'archived';
 

@@ -1,16 +1,15 @@
 import { parseInput } from '@keyrail/domain/schemas/parseInput';
-import { createLineSchema } from '@keyrail/domain/schemas/primitives';
 import { buildExportFileName, EXPORT_FILTERS } from '@keyrail/domain/spreadsheets';
 import { rankVehicles } from '@keyrail/domain/search';
 import { compareByArrival } from '@keyrail/domain/vehicle';
 import { z } from 'zod/v3';
 import { listAllVehicles, listLiveVehicles } from '../models/stockFiles.js';
-import { MAX_SEARCH_LENGTH } from './support/paging.js';
+import { searchTextSchema } from './support/paging.js';
 import { readAsCaller } from './support/requestRead.js';
 
 const exportQuerySchema = z.object({
   filter: z.enum(Object.keys(EXPORT_FILTERS)).default('all'),
-  q: createLineSchema('A search', MAX_SEARCH_LENGTH).default(''),
+  q: searchTextSchema.default(''),
 });
 
 /** Returns the handler that sends the board, filtered and in its own order, as 'csv' or 'xlsx'. */

@@ -1,18 +1,16 @@
 import { parseInput } from '@keyrail/domain/schemas/parseInput';
-import { createLineSchema, timeSchema } from '@keyrail/domain/schemas/primitives';
+import { timeSchema } from '@keyrail/domain/schemas/primitives';
 import { z } from 'zod/v3';
 import { findCommandEvent, listVehicleEvents, searchEvents } from '../models/historyEvents.js';
 import { executeCommands } from '../writes/executeCommands.js';
-import { MAX_SEARCH_LENGTH, createPageSchema, readPage } from './support/paging.js';
+import { createPageSchema, readPage, searchTextSchema } from './support/paging.js';
 import { getVehicleId, readAsCaller, requireVehicle } from './support/requestRead.js';
 import { buildCommand, runRequestWrite } from './support/requestWrite.js';
 
 const pageSchema = createPageSchema({ time: timeSchema, id: z.string().regex(/^\d{1,18}$/) });
 
 const searchSchema = pageSchema.extend({
-  q: createLineSchema('A search', MAX_SEARCH_LENGTH).pipe(
-    z.string().min(3, 'Type at least three characters to search history.'),
-  ),
+  q: searchTextSchema.pipe(z.string().min(3, 'Type at least three characters to search history.')),
 });
 
 const readEventPage = async (query, listRows) => {

@@ -3,7 +3,7 @@ import { STAGES } from '@keyrail/domain/constants';
 import { parseInput } from '@keyrail/domain/schemas/parseInput';
 import { DATE_ORDER_LABELS, IMPORT_FIELD_LABELS } from '@keyrail/domain/spreadsheets';
 import { z } from 'zod/v3';
-import { listIdentifierMatches } from '../models/stockFiles.js';
+import { listIdentifierMatches } from '../models/vehicleMatches.js';
 import { findWorkspace } from '../models/workspaces.js';
 import { buildImportReport } from '../services/spreadsheets/planning/importReport.js';
 import { planImport } from '../services/spreadsheets/planning/planImport.js';

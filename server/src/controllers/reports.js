@@ -1,9 +1,8 @@
 import { tz } from '@date-fns/tz';
 import { parseInput } from '@keyrail/domain/schemas/parseInput';
 import { createIntegerSchema, dateSchema } from '@keyrail/domain/schemas/primitives';
-import { UK_TIME_ZONE } from '@keyrail/domain/time';
+import { formatUkDay, UK_TIME_ZONE } from '@keyrail/domain/time';
 import { addWeeks } from 'date-fns/addWeeks';
-import { formatISO } from 'date-fns/formatISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { z } from 'zod/v3';
 import { listReadyMedians, listSlowestVehicles, listTaskTimes } from '../models/reports.js';
@@ -55,7 +54,7 @@ export const getOverview = async (request, response) => {
     ...findMedian(medians, null),
     targetDaysToReady: workspace?.targetDaysToReady,
     weeks: period.weekStarts.map((weekStart, weekIndex) => ({
-      startDate: formatISO(weekStart, { ...IN_UK_TIME, representation: 'date' }),
+      startDate: formatUkDay(weekStart),
       ...findMedian(medians, weekIndex),
     })),
     taskTimes,

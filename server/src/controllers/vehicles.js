@@ -1,11 +1,11 @@
 import { STAGES } from '@keyrail/domain/constants';
 import { parseInput } from '@keyrail/domain/schemas/parseInput';
-import { createLineSchema, timeSchema, uuidSchema } from '@keyrail/domain/schemas/primitives';
+import { timeSchema, uuidSchema } from '@keyrail/domain/schemas/primitives';
 import { SEARCH_RANKS } from '@keyrail/domain/search';
 import { z } from 'zod/v3';
 import { listVehiclePhotos } from '../models/photos.js';
 import { searchVehicles } from '../models/vehicles.js';
-import { MAX_SEARCH_LENGTH, createPageSchema, readPage } from './support/paging.js';
+import { createPageSchema, readPage, searchTextSchema } from './support/paging.js';
 import { readAsCaller, requireVehicle } from './support/requestRead.js';
 
 const listQuerySchema = createPageSchema({
@@ -13,7 +13,7 @@ const listQuerySchema = createPageSchema({
   time: timeSchema,
   id: uuidSchema,
 }).extend({
-  q: createLineSchema('A search', MAX_SEARCH_LENGTH).default(''),
+  q: searchTextSchema.default(''),
   stage: z.enum(STAGES).nullable().default(null),
 });
 

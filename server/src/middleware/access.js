@@ -1,7 +1,7 @@
 import { assertPermission } from '@keyrail/domain/permissions';
 import { createInactiveMemberError } from '../services/accessErrors.js';
 
-export const getBearerToken = (request) =>
+const getBearerToken = (request) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? null;
 
 /** Sets `request.caller`: `{ userId, workspaceId, role, state }`, the last three possibly null. */

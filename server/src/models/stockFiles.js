@@ -1,21 +1,6 @@
-import sql from 'sql-template-tag';
-import { selectFields } from './columns.js';
 import { listChangedVehicles } from './vehicles.js';
 
 const PAGE_SIZE = 500;
-
-/** The identifiers of each vehicle, live or archived, that shares one with any of `candidates`. */
-export const listIdentifierMatches = async (db, workspaceId, candidates) => {
-  const listValues = (field) => candidates.map((candidate) => candidate[field]).filter(Boolean);
-  const { rows } = await db.query(sql`
-    SELECT ${selectFields('v', ['id', 'vrm', 'vin', 'lastSix', 'keyNumber', 'stage'])}
-    FROM vehicles v
-    WHERE v.workspace_id = ${workspaceId} AND (
-      v.vrm = ANY (${listValues('vrm')}) OR v.last_six = ANY (${listValues('lastSix')})
-      OR (v.stage <> 'archived' AND v.key_number = ANY (${listValues('keyNumber')}))
-    )`);
-  return rows;
-};
 
 /** Reads in pages, so that no single result blocks the event loop while it is parsed. */
 const listVehiclesInPages = async (db, workspaceId, baseRevision) => {

@@ -56,19 +56,6 @@ export const findVehicle = async (db, workspaceId, vehicleId) => {
   return vehicle ?? null;
 };
 
-/** The identifiers of each live vehicle that shares a VRM, VIN or key with one of `candidates`. */
-export const listLiveMatches = async (db, workspaceId, candidates) => {
-  const listValues = (field) => candidates.map((candidate) => candidate[field]).filter(Boolean);
-  const { rows } = await db.query(sql`
-    SELECT ${selectFields('v', ['id', 'vrm', 'vin', 'lastSix', 'keyNumber', 'stage'])}
-    FROM vehicles v
-    WHERE v.workspace_id = ${workspaceId} AND v.stage <> 'archived' AND (
-      v.vrm = ANY (${listValues('vrm')}) OR v.vin = ANY (${listValues('vin')})
-      OR v.key_number = ANY (${listValues('keyNumber')})
-    )`);
-  return rows;
-};
-
 /** In revision order. A vehicle archived up to `baseRevision` is on no device, so it is omitted. */
 export const listChangedVehicles = async (db, workspaceId, position, limit) => {
   const { rows } = await db.query(sql`

@@ -1,14 +1,15 @@
 import { randomInt } from 'node:crypto';
+import { SIGN_IN_CODE_LENGTH } from '@keyrail/domain/constants';
 import { KeyrailError } from '@keyrail/domain/errors';
 import { addMinutes } from 'date-fns/addMinutes';
 import { redeemSignInCode, replaceSignInCode } from '../models/signInCodes.js';
 import { hashSecret } from './hashing.js';
 
-const CODE_LENGTH = 6;
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
-const generateCode = () => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+const generateCode = () =>
+  String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
 
 const hashCode = (email, code) => hashSecret(`${email}:${code}`);
 

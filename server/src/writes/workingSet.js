@@ -1,6 +1,6 @@
-import { listLiveMatches, listVehiclesByIds } from '../models/vehicles.js';
-
-const UNIQUE_FIELDS = ['vrm', 'vin', 'keyNumber'];
+import { UNIQUE_FIELDS } from '@keyrail/domain/duplicates';
+import { listLiveMatches } from '../models/vehicleMatches.js';
+import { listVehiclesByIds } from '../models/vehicles.js';
 
 const listIndexKeys = (vehicle) =>
   UNIQUE_FIELDS.filter((field) => vehicle[field]).map((field) => `${field}:${vehicle[field]}`);

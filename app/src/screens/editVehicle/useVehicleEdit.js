@@ -1,7 +1,8 @@
+import { IDENTIFIER_FIELDS } from '@keyrail/domain/identifiers';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { CONDITION_FIELDS, DESCRIPTION_FIELDS, IDENTIFIER_FIELDS } from '../../forms/formValues.js';
+import { CONDITION_FIELDS, DESCRIPTION_FIELDS } from '../../forms/formValues.js';
 import {
   buildEditChanges,
   getEditValues,

@@ -1,10 +1,11 @@
-import { createIntegerSchema } from '@keyrail/domain/schemas/primitives';
+import { createIntegerSchema, createLineSchema } from '@keyrail/domain/schemas/primitives';
 import { z } from 'zod/v3';
-
-export const MAX_SEARCH_LENGTH = 200;
 
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 500;
+const MAX_SEARCH_LENGTH = 200;
+
+export const searchTextSchema = createLineSchema('A search', MAX_SEARCH_LENGTH);
 
 const encodeCursor = (position) => Buffer.from(JSON.stringify(position)).toString('base64url');
 

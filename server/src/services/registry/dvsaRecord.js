@@ -1,7 +1,6 @@
-import { tz } from '@date-fns/tz';
+import { KILOMETRES_PER_MILE } from '@keyrail/domain/constants';
 import { normalizeIdentifier } from '@keyrail/domain/identifiers';
-import { UK_TIME_ZONE } from '@keyrail/domain/time';
-import { formatISO } from 'date-fns/formatISO';
+import { formatUkDay } from '@keyrail/domain/time';
 import { z } from 'zod/v3';
 import {
   allowUnknown,
@@ -11,7 +10,7 @@ import {
   textField,
 } from './recordFields.js';
 
-const MILES_PER_UNIT = { MI: 1, KM: 1 / 1.609344 };
+const MILES_PER_UNIT = { MI: 1, KM: 1 / KILOMETRES_PER_MILE };
 
 const motTestSchema = z.object({
   completedDate: z.string().catch(''),
@@ -48,7 +47,7 @@ const getLatestMileage = (testsNewestFirst) => {
 
 /** DVSA gives no MOT status, so it is derived from the dates, in DVLA's words where it has them. */
 const getMotFields = (testsNewestFirst, firstTestDueDate, now) => {
-  const today = formatISO(now, { representation: 'date', in: tz(UK_TIME_ZONE) });
+  const today = formatUkDay(now);
   const latestPass = testsNewestFirst.find((test) => test.testResult === 'PASSED');
   const motExpiryDate = latestPass?.expiryDate ?? firstTestDueDate;
   if (!motExpiryDate) return {};

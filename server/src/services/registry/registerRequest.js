@@ -13,7 +13,7 @@ export class RegisterError extends Error {
 
 const REASONS_BY_STATUS = { 401: 'refused', 403: 'refused', 429: 'throttled' };
 
-export const createStatusError = (status) =>
+const createStatusError = (status) =>
   new RegisterError(REASONS_BY_STATUS[status] ?? 'unavailable', `HTTP ${status}`);
 
 const parseJson = (text) => {

@@ -1,4 +1,5 @@
 import { IMPORT_FIELD_LABELS, SPREADSHEET_LIMITS } from '@keyrail/domain/spreadsheets';
+import { formatUkDay } from '@keyrail/domain/time';
 import { HEADER_SEARCH_ROW_COUNT, summarizeCells } from './cells.js';
 import { createEmptyFileError, createRowLimitError } from './fileErrors.js';
 import { sampleColumn } from './layout/columnContents.js';
@@ -6,7 +7,7 @@ import { findTable } from './layout/findTable.js';
 import { applyMappingOverrides } from './layout/mapColumns.js';
 import { listNotices } from './notices.js';
 import { readSheets } from './reading/readSheets.js';
-import { detectDateOrder, formatUkDay } from './values/dates.js';
+import { detectDateOrder } from './values/dates.js';
 import { readRow } from './values/readRow.js';
 import { getInterpretedTexts, getLiteralTexts } from './values/rowTexts.js';
 import { formatCsvRecord } from './writing/formatCsv.js';

@@ -1,4 +1,5 @@
-import { IDENTIFIER_FIELDS, NO_HEADER_LINE } from '@keyrail/domain/spreadsheets';
+import { IDENTIFIER_FIELDS } from '@keyrail/domain/identifiers';
+import { NO_HEADER_LINE } from '@keyrail/domain/spreadsheets';
 import { HEADER_SEARCH_ROW_COUNT, isFilled } from '../cells.js';
 import { isIdentifierValue } from './columnContents.js';
 import { getHeadingFields } from './headings.js';

@@ -1,5 +1,5 @@
 import { createInvalidError } from '@keyrail/domain/errors';
-import { IDENTIFIER_FIELDS } from '@keyrail/domain/spreadsheets';
+import { IDENTIFIER_FIELDS } from '@keyrail/domain/identifiers';
 import { cleanToken, quoteCell } from '../cells.js';
 import { splitKnownMake } from '../values/descriptions.js';
 import { isMostly, isVinValue, isVrmValue, sampleColumn } from './columnContents.js';

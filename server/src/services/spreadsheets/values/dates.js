@@ -1,4 +1,4 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { DAY_MS, formatUkDate, HOUR_MS, MINUTE_MS, UK_TIME_ZONE } from '@keyrail/domain/time';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -34,8 +34,6 @@ const TIME_PATTERN = /[T ](\d{1,2}):(\d\d)(?::(\d\d))?(?:\.\d+)? ?([ap]m)?(Z|[+-
 const formatDay = (day) => lightFormat(day, 'yyyy-MM-dd');
 
 export const getUkOffsetMs = (time) => tzOffset(UK_TIME_ZONE, new Date(time)) * MINUTE_MS;
-
-export const formatUkDay = (time) => formatDay(new TZDate(time, UK_TIME_ZONE));
 
 const normalizeDateText = (text) =>
   text

@@ -1,7 +1,6 @@
+import { KILOMETRES_PER_MILE } from '@keyrail/domain/constants';
 import { formatCount, formatNumber } from '@keyrail/domain/formatting';
 import { quoteCell } from '../cells.js';
-
-const KILOMETRES_PER_MILE = 1.609344;
 
 const KILOMETRES_PATTERN = /kms?\b|kilomet/i;
 const MILEAGE_PATTERN =
