@@ -8,7 +8,7 @@ import {
 } from '@keyrail/app/src/store/teamSelectors.js';
 import { listArrivalAlerts, listAssignmentAlerts } from '@keyrail/domain/alerts/changeAlerts';
 import { listDueReminders } from '@keyrail/domain/alerts/reminders';
-import { formatAlertBody } from '@keyrail/domain/alerts/wording';
+import { formatAlertBody } from '@keyrail/domain/alerts/messages';
 import { findTask } from '@keyrail/domain/tasks';
 
 /** A poll carries neither comments nor decisions, so these topics come from the server's feed. */

@@ -22,7 +22,8 @@ export const PREP_PROGRESS = {
   awaitingSignoff: 0.95,
 };
 
-const TEN_MINUTES = 1 / 60;
+/** Ten minutes of a ten-hour opening day. */
+const STEP_GAP_DAYS = 1 / 60;
 const DAYS_FROM_SALE_TO_HANDOVER = 3;
 
 export const getHandoverDay = ({ saleDay }) => saleDay + DAYS_FROM_SALE_TO_HANDOVER;
@@ -40,7 +41,7 @@ const planTask = (car, taskType) => {
 };
 
 const planPhotos = (car) => {
-  const photoSessionDay = getPrepDay(car, TASK_INTERVALS.photos.end) - TEN_MINUTES;
+  const photoSessionDay = getPrepDay(car, TASK_INTERVALS.photos.end) - STEP_GAP_DAYS;
   return [
     addPhoto(car.arrivalDay, car.sellerKey, 'offside'),
     addPhoto(photoSessionDay, 'photographer', 'front', 'photos'),
@@ -53,7 +54,7 @@ const planSignoff = (car) => {
   const location = car.fields.isNew ? 'Showroom' : 'Forecourt';
   return [
     decideSignoff(signoffDay, { state: 'approved' }),
-    editVehicle(signoffDay + TEN_MINUTES, car.sellerKey, { location }),
+    editVehicle(signoffDay + STEP_GAP_DAYS, car.sellerKey, { location }),
   ];
 };
 

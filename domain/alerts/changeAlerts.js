@@ -2,7 +2,7 @@ import { formatMileage } from '../formatting.js';
 import { TASK_TYPE_LABELS } from '../labels.js';
 import { hasPermission } from '../permissions.js';
 import { findTask } from '../tasks.js';
-import { createAlert } from './wording.js';
+import { createAlert } from './messages.js';
 
 // Every `members` parameter in this module is the workspace's active members.
 

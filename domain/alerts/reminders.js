@@ -1,6 +1,6 @@
 import { formatAge, getElapsedMs, HOUR_MS } from '../time.js';
 import { isKeyOutstanding } from '../vehicle.js';
-import { createAlert } from './wording.js';
+import { createAlert } from './messages.js';
 
 export const KEY_MISSING_DELAY_MS = 2 * HOUR_MS;
 export const KEY_OVERDUE_DELAY_MS = 4 * HOUR_MS;

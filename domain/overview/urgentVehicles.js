@@ -30,44 +30,50 @@ const describePrepBlocker = (vehicle, now) => {
 
 // Each rule returns `{reason, detail, sortTime}` when it applies to the vehicle, or else null.
 
-const checkDeadline = (vehicle, { now }) => {
+const getDeadlineUrgency = (vehicle, { now }) => {
   const isNear = ['missed', 'soon'].includes(getDeadlineStatus(vehicle, now));
   if (!isNear || vehicle.signedOffAt !== null) return null;
   const detail = describePrepBlocker(vehicle, now);
   return { reason: formatDeadline(vehicle, now), detail, sortTime: vehicle.neededBy };
 };
 
-const checkTarget = (vehicle, { targetDays, now }) => {
+const getTargetUrgency = (vehicle, { targetDays, now }) => {
   if (!isOverTarget(vehicle, targetDays, now)) return null;
   const dayText = formatCount(countUkDays(vehicle.createdAt, now), 'day');
   const reason = vehicle.stage === 'arrived' ? `${dayText} since arrival` : `${dayText} in prep`;
   return { reason, detail: describePrepBlocker(vehicle, now), sortTime: vehicle.createdAt };
 };
 
-const checkRejection = (vehicle, { now }) => {
+const getRejectionUrgency = (vehicle, { now }) => {
   if (vehicle.signoffRejection === null) return null;
   const detail = describePrepBlocker(vehicle, now);
   return { reason: 'Sign-off rejected', detail, sortTime: vehicle.createdAt };
 };
 
-const checkSignoffAge = (vehicle, { now }) => {
+const getSignoffUrgency = (vehicle, { now }) => {
   const signoff = findPendingApproval(vehicle, 'prep_signoff');
   if (!signoff || getElapsedMs(signoff.createdAt, now) < DAY_MS) return null;
   const reason = `Finished ${formatAge(signoff.createdAt, now)} ago`;
   return { reason, detail: describePrepBlocker(vehicle, now), sortTime: signoff.createdAt };
 };
 
-const checkKey = (vehicle, { now }) => {
+const getKeyUrgency = (vehicle, { now }) => {
   if (!isKeyOutstanding(vehicle)) return null;
   const reason = `Arrived ${formatStockAge(vehicle, now)} ago`;
   return { reason, detail: 'No key number', sortTime: vehicle.createdAt };
 };
 
-const RULES_BY_URGENCY = [checkDeadline, checkTarget, checkRejection, checkSignoffAge, checkKey];
+const RULES_BY_URGENCY = [
+  getDeadlineUrgency,
+  getTargetUrgency,
+  getRejectionUrgency,
+  getSignoffUrgency,
+  getKeyUrgency,
+];
 
 const findUrgency = (vehicle, options) => {
-  for (const [rank, checkRule] of RULES_BY_URGENCY.entries()) {
-    const urgency = checkRule(vehicle, options);
+  for (const [rank, getUrgency] of RULES_BY_URGENCY.entries()) {
+    const urgency = getUrgency(vehicle, options);
     if (urgency) return { ...urgency, rank, vehicle };
   }
   return null;

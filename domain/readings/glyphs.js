@@ -8,20 +8,23 @@ export const DIGITS = '0123456789';
 export const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 const BEAM_WIDTH = 12;
-const MIN_DOUBT = 0.08;
-const MAX_DOUBTFUL_GLYPH_COUNT = 3;
+const MIN_UNCERTAINTY = 0.08;
+const MAX_UNCERTAIN_GLYPH_COUNT = 3;
 
 /** Number plates print O and 0, and I and 1, alike. A VIN has only the digits. */
 const IDENTICAL_PAIRS = ['O0', 'I1'];
 const SIMILAR_PAIRS = 'Q0 QO D0 DO U0 C0 B8 S5 Z2 Z7 G6 A4 T7 T1 L1 J1 IT IL IJ'.split(' ');
 
-const toConfusions = (pairs, similarity) =>
+const listConfusions = (pairs, similarity) =>
   pairs.flatMap(([first, second]) => [
     { recognized: first, printed: second, similarity },
     { recognized: second, printed: first, similarity },
   ]);
 
-const CONFUSIONS = [...toConfusions(IDENTICAL_PAIRS, 0.9), ...toConfusions(SIMILAR_PAIRS, 0.02)];
+const CONFUSIONS = [
+  ...listConfusions(IDENTICAL_PAIRS, 0.9),
+  ...listConfusions(SIMILAR_PAIRS, 0.02),
+];
 
 /** The `[character, likelihood]` entries of `glyph` and of the characters that resemble them. */
 const listLikelihoods = (glyph) => {
@@ -34,7 +37,7 @@ const listLikelihoods = (glyph) => {
 };
 
 /** The words of a `text` whose characters are certain. */
-export const toWords = (text) =>
+export const createGlyphWords = (text) =>
   text.split(' ').map((word) => [...word].map((character) => ({ [character]: 1 })));
 
 export const getGlyphConfidence = (glyph) => Math.max(...Object.values(glyph));
@@ -69,26 +72,27 @@ export const matchAlphabets = (glyphs, alphabets) => {
 const getAbsenceProbability = (glyph) =>
   Object.values(glyph).reduce((remainder, probability) => remainder - probability, 1);
 
-const isFaint = (glyph) => getAbsenceProbability(glyph) > 0.5;
+const isLikelyAbsent = (glyph) => getAbsenceProbability(glyph) > 0.5;
 
-const getDoubt = (glyph) => 0.5 - Math.abs(getAbsenceProbability(glyph) - 0.5);
+const getUncertainty = (glyph) => 0.5 - Math.abs(getAbsenceProbability(glyph) - 0.5);
 
 /**
- * The likely `{ words, likelihood }` of a line whose glyphs may not all be real. The first has no
- * faint glyph, and each of the others restores or removes one doubtful glyph.
+ * The likely `{ words, likelihood }` of a line whose glyphs may not all be real. The first omits
+ * each glyph that is likely absent, and each of the others restores or removes one uncertain glyph.
  */
 export const listLineVariants = (words) => {
-  const doubtfulGlyphs = words
+  const uncertainGlyphs = words
     .flat()
-    .filter((glyph) => getDoubt(glyph) >= MIN_DOUBT)
-    .sort((first, second) => getDoubt(second) - getDoubt(first))
-    .slice(0, MAX_DOUBTFUL_GLYPH_COUNT);
+    .filter((glyph) => getUncertainty(glyph) >= MIN_UNCERTAINTY)
+    .sort((first, second) => getUncertainty(second) - getUncertainty(first))
+    .slice(0, MAX_UNCERTAIN_GLYPH_COUNT);
 
-  return [null, ...doubtfulGlyphs].map((toggledGlyph) => {
-    const isKept = (glyph) => (glyph === toggledGlyph ? isFaint(glyph) : !isFaint(glyph));
+  return [null, ...uncertainGlyphs].map((toggledGlyph) => {
+    const isKept = (glyph) =>
+      glyph === toggledGlyph ? isLikelyAbsent(glyph) : !isLikelyAbsent(glyph);
     return {
       words: words.map((word) => word.filter(isKept)).filter((word) => word.length > 0),
-      likelihood: doubtfulGlyphs
+      likelihood: uncertainGlyphs
         .filter((glyph) => !isKept(glyph))
         .reduce((product, glyph) => product * getAbsenceProbability(glyph), 1),
     };

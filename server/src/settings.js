@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import express from 'express';
 import { z } from 'zod/v3';
 import {
-  checkDvsaVariables,
+  validateDvsaVariables,
   groupRegisterSettings,
   LIVE_DVLA_URL,
   LIVE_DVSA_URL,
@@ -86,7 +86,7 @@ const toCamelCase = (name) =>
 export const parseSettings = (environment) => {
   const variables = Object.entries(environment).filter(([, value]) => value !== '');
   const { data, error } = environmentSchema
-    .superRefine(checkDvsaVariables)
+    .superRefine(validateDvsaVariables)
     .safeParse(Object.fromEntries(variables));
   if (error) {
     const lines = error.issues.map(({ path, message }) => `  ${path[0]} ${message}`);

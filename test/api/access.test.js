@@ -20,18 +20,18 @@ const ROLES_LOWEST_FIRST = ['prep', 'sales', 'manager', 'admin'];
 const server = await startRouteServer();
 after(server.stop);
 
-/** A team, and a caller of each kind. An outsider is an admin of another workspace. */
+/** A team, and a caller of each kind. */
 const createCallers = async () => {
   const team = await createTeam(server);
   await checkIn(team.admin, { make: 'Ford' });
-  const outsider = await addMember(server, await createWorkspace(server), { role: 'admin' });
+  const otherAdmin = await addMember(server, await createWorkspace(server), { role: 'admin' });
   const callers = [
     { kind: 'signedOut', client: server.anonymous },
     { kind: 'unknownToken', client: createApiClient(server.url, 'unknown') },
-    { kind: 'newcomer', client: await signIn(server) },
+    { kind: 'noWorkspace', client: await signIn(server) },
     { kind: 'pending', client: await addPendingMember(server, team) },
     { kind: 'rejected', client: await addRejectedMember(server, team) },
-    { kind: 'outsider', role: 'admin', client: outsider },
+    { kind: 'otherWorkspace', role: 'admin', client: otherAdmin },
   ];
   for (const role of ROLES_LOWEST_FIRST) {
     callers.push(
@@ -46,7 +46,7 @@ const getExpectedStatus = ({ access, status, refusals }, { kind, role }) => {
   if (access === 'anyone') return status;
   if (kind === 'signedOut' || kind === 'unknownToken') return 401;
   if (access !== 'signedIn') {
-    if (kind !== 'active' && kind !== 'outsider') return 403;
+    if (kind !== 'active' && kind !== 'otherWorkspace') return 403;
     if (ROLES_LOWEST_FIRST.indexOf(role) < ROLES_LOWEST_FIRST.indexOf(access)) return 403;
   }
   return refusals[kind] ?? status;
@@ -106,9 +106,14 @@ for (const row of ROUTE_TABLE) {
       assert.deepEqual(refusedWrites, []);
     });
 
-    await context.test('keeps the workspace out of an outsider’s reach', () => {
-      const { hasChangedTeam, hasRevealedTeam } = calls.find(({ kind }) => kind === 'outsider');
-      assert.deepEqual([hasChangedTeam, hasRevealedTeam], [false, false]);
-    });
+    await context.test(
+      'neither changes nor reveals the workspace for another workspace’s admin',
+      () => {
+        const { hasChangedTeam, hasRevealedTeam } = calls.find(
+          ({ kind }) => kind === 'otherWorkspace',
+        );
+        assert.deepEqual([hasChangedTeam, hasRevealedTeam], [false, false]);
+      },
+    );
   });
 }

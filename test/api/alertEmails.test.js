@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@keyrail/domain/time';
 
-import { listTopic, markRead, setAlertPreferences } from '../support/notifications.js';
+import { listTopicNotifications, markRead, setAlertPreferences } from '../support/notifications.js';
 import { checkIn, finishTasks, updateTask, updateVehicle } from '../support/stock.js';
 import { addPendingMember, createTeam, decideApproval, updateMember } from '../support/team.js';
 import { createTestClock } from '../support/testClock.js';
@@ -72,7 +72,8 @@ test('later alerts wait an hour, and share one e-mail', async () => {
 });
 
 const CANCELLING_ACTIONS = {
-  'the alert was read': async ({ prep }) => markRead(prep, await listTopic(prep, 'task_assigned')),
+  'the alert was read': async ({ prep }) =>
+    markRead(prep, await listTopicNotifications(prep, 'task_assigned')),
   'the task is finished': ({ prep, vehicle }) => finishTasks(prep, vehicle, ['valet']),
   'the task was reassigned': ({ sales, vehicle }) =>
     updateTask(sales, vehicle, 'valet', { assignee: sales.id }),

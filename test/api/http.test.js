@@ -93,7 +93,9 @@ test('logs hold route patterns, and no token, code, address or mark', async () =
   const cause = Object.assign(new Error(`Rejected ${admin.email}`), { detail: 'AB12CDE' });
   logger.error({ error: new Error(`No car AB12CDE for ${admin.token}`, { cause }) }, 'Failed');
 
-  const logText = JSON.stringify(logEntries.map(({ pid, hostname, userId, ...entry }) => entry));
+  const logText = JSON.stringify(
+    logEntries.map(({ pid, hostname, time, userId, ...entry }) => entry),
+  );
   assert.match(logText, /"route":"\/vehicles\/:id"/);
   const leaks = [admin.token, admin.email, code, 'AB12CDE'].filter((text) =>
     logText.includes(text),

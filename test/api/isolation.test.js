@@ -28,7 +28,7 @@ const PERMISSION_DENIED = { code: '42501' };
 
 const server = await startTestServer();
 const team = await createTeam(server);
-const { admin: outsider } = await createWorkspace(server, { name: 'South Motors' });
+const { admin: otherAdmin } = await createWorkspace(server, { name: 'South Motors' });
 const vehicle = await checkIn(team.sales, { vrm: 'AB12CDE', keyNumber: '14' });
 const photo = await addPhoto(team.sales, vehicle);
 await finishTasks(team.prep, vehicle);
@@ -54,28 +54,28 @@ test('every table has row-level security', async () => {
 test('another workspace’s records are 404 over HTTP', async () => {
   const approval = await findApproval(team.manager, vehicle.id);
   const requests = [
-    outsider.get(`/vehicles/${vehicle.id}`),
-    outsider.get(`/vehicles/${vehicle.id}/history`),
-    outsider.patch(`/vehicles/${vehicle.id}`, { colour: 'Red' }),
-    outsider.patch(`/tasks/${vehicle.tasks[0].id}`, { status: 'todo' }),
-    outsider.get(`/photos/${photo.id}`),
-    outsider.get(`/photos/${photo.id}/thumbnail`),
-    outsider.delete(`/vehicles/${vehicle.id}/photos/${photo.id}`),
-    uploadPhoto(outsider, vehicle, JPEG_CONTENT, { id: photo.id }),
-    outsider.post(`/approvals/${approval.id}/decision`, { state: 'approved' }),
-    outsider.patch(`/members/${team.prep.id}`, { state: 'suspended' }),
+    otherAdmin.get(`/vehicles/${vehicle.id}`),
+    otherAdmin.get(`/vehicles/${vehicle.id}/history`),
+    otherAdmin.patch(`/vehicles/${vehicle.id}`, { colour: 'Red' }),
+    otherAdmin.patch(`/tasks/${vehicle.tasks[0].id}`, { status: 'todo' }),
+    otherAdmin.get(`/photos/${photo.id}`),
+    otherAdmin.get(`/photos/${photo.id}/thumbnail`),
+    otherAdmin.delete(`/vehicles/${vehicle.id}/photos/${photo.id}`),
+    uploadPhoto(otherAdmin, vehicle, JPEG_CONTENT, { id: photo.id }),
+    otherAdmin.post(`/approvals/${approval.id}/decision`, { state: 'approved' }),
+    otherAdmin.patch(`/members/${team.prep.id}`, { state: 'suspended' }),
   ];
   assert.deepEqual(await listStatuses(requests), Array(requests.length).fill(404));
 });
 
 test('another workspace’s cars are in no list, search or feed', async () => {
-  assert.deepEqual(await listVehicles(outsider, { q: 'AB12CDE' }), []);
-  assert.deepEqual((await readBody(outsider.get('/history?q=AB12CDE'))).events, []);
-  assert.deepEqual((await readBody(outsider.get('/sync'))).vehicles, []);
+  assert.deepEqual(await listVehicles(otherAdmin, { q: 'AB12CDE' }), []);
+  assert.deepEqual((await readBody(otherAdmin.get('/history?q=AB12CDE'))).events, []);
+  assert.deepEqual((await readBody(otherAdmin.get('/sync'))).vehicles, []);
 });
 
 test('a check-in with another workspace’s vehicle id reveals nothing of that car', async () => {
-  const { body } = await outsider
+  const { body } = await otherAdmin
     .post('/vehicles', { id: vehicle.id, vrm: 'X1', mileage: 1 })
     .expect(409);
   assert.deepEqual(Object.keys(body), ['code', 'message']);
@@ -88,20 +88,28 @@ test('two workspaces may use the same VRM and key', async () => {
 
 test('direct SQL reads only the caller’s workspace', async () => {
   assert.deepEqual(await listVisibleTables(team.admin), WORKSPACE_TABLES);
-  assert.deepEqual(await listVisibleTables(outsider), []);
+  assert.deepEqual(await listVisibleTables(otherAdmin), []);
 });
 
 test('direct SQL writes only to the caller’s workspace', async () => {
-  assert.equal((await server.queryAs(outsider, "UPDATE vehicles SET colour = 'Red'")).rowCount, 0);
+  assert.equal(
+    (await server.queryAs(otherAdmin, "UPDATE vehicles SET colour = 'Red'")).rowCount,
+    0,
+  );
   const statement = "INSERT INTO media_files (workspace_id, name, content) VALUES ($1, 'x', '')";
-  await assert.rejects(server.queryAs(outsider, statement, [team.workspace.id]), PERMISSION_DENIED);
+  await assert.rejects(
+    server.queryAs(otherAdmin, statement, [team.workspace.id]),
+    PERMISSION_DENIED,
+  );
 });
 
 test('the search functions return only the caller’s workspace', async () => {
   const statement = `SELECT cardinality(search_history('{%ab12%}', NULL, NULL, 9)) AS events,
     (SELECT count(*) FROM search_vehicles('', '', '{}', NULL, NULL, NULL, NULL, 9)) AS vehicles`;
   assert.deepEqual((await server.queryAs(team.prep, statement)).rows, [{ events: 1, vehicles: 1 }]);
-  assert.deepEqual((await server.queryAs(outsider, statement)).rows, [{ events: 0, vehicles: 0 }]);
+  assert.deepEqual((await server.queryAs(otherAdmin, statement)).rows, [
+    { events: 0, vehicles: 0 },
+  ]);
 });
 
 test('pending, rejected and suspended people see no rows by direct SQL', async () => {
@@ -128,5 +136,5 @@ test('options in DATABASE_URL do not replace the restricted role', async (contex
   databaseUrl.searchParams.set('options', '-c role=none');
   const peer = await server.startPeer({ DATABASE_URL: databaseUrl.href });
   context.after(peer.stop);
-  assert.equal((await peer.queryAs(outsider, 'SELECT FROM vehicles')).rowCount, 0);
+  assert.equal((await peer.queryAs(otherAdmin, 'SELECT FROM vehicles')).rowCount, 0);
 });

@@ -7,7 +7,7 @@ import { createApiClient, listStatuses, readBody } from '../support/apiClient.js
 import { holdPoll } from '../support/feed.js';
 import {
   listTitles,
-  listTopic,
+  listTopicNotifications,
   markRead,
   readNotifications,
   setAlertPreferences,
@@ -28,7 +28,7 @@ test('a check-in reaches a colleague’s feed', async () => {
   const { sales, prep } = await createTeam(server);
   const vehicle = await checkIn(sales, { vrm: 'AB12CDE', make: 'FORD' });
 
-  const [{ id, createdAt, ...notification }] = await listTopic(prep, 'arrivals');
+  const [{ id, createdAt, ...notification }] = await listTopicNotifications(prep, 'arrivals');
 
   assert.deepEqual(notification, {
     kind: 'arrival',
@@ -124,8 +124,8 @@ test('a member can mark only their own notifications read', async () => {
   const { manager, sales, prep } = await createTeam(server);
   await checkIn(sales);
   const listArrivals = async () => [
-    ...(await listTopic(prep, 'arrivals')),
-    ...(await listTopic(manager, 'arrivals')),
+    ...(await listTopicNotifications(prep, 'arrivals')),
+    ...(await listTopicNotifications(manager, 'arrivals')),
   ];
 
   await markRead(prep, await listArrivals());
@@ -147,8 +147,8 @@ test('a decision notifies the requester, and clears the request for other approv
   await finishTasks(prep, vehicle);
   await decideApproval(manager, vehicle.id);
 
-  const [request] = await listTopic(admin, 'approvals');
-  const [outcome] = await listTopic(prep, 'approvals');
+  const [request] = await listTopicNotifications(admin, 'approvals');
+  const [outcome] = await listTopicNotifications(prep, 'approvals');
 
   assert.deepEqual([request.title, request.isRead], ['Sign-off waiting: AB12CDE', true]);
   assert.deepEqual([outcome.title, outcome.isRead], ['Sign-off approved: AB12CDE', false]);
@@ -158,7 +158,7 @@ test('a join request notifies admins and not managers', async () => {
   const team = await createTeam(server);
   await addPendingMember(server, team);
 
-  const [{ title, body, isRead }] = await listTopic(team.admin, 'approvals');
+  const [{ title, body, isRead }] = await listTopicNotifications(team.admin, 'approvals');
 
   assert.deepEqual([title, body, isRead], ['New request to join', 'From Jo Joiner', false]);
   assert.deepEqual(await listTitles(team.manager, 'approvals'), ['You’ve joined the team']);
@@ -169,7 +169,7 @@ test('a deleted account leaves no name in a colleague’s feed', async () => {
   await checkIn(sales);
   await readBody(sales.delete('/me'));
 
-  const [{ body }] = await listTopic(prep, 'arrivals');
+  const [{ body }] = await listTopicNotifications(prep, 'arrivals');
   assert.equal(body, 'Checked in by Former member');
 });
 

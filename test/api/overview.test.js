@@ -113,9 +113,9 @@ test('the vehicles of one week are listed slowest first', async () => {
 });
 
 test('a new workspace has no median, and the default target', async () => {
-  const newcomer = (await createWorkspace(server)).admin;
+  const otherAdmin = (await createWorkspace(server)).admin;
   const { medianDaysToReady, taskTimes, targetDaysToReady } = await readBody(
-    newcomer.get('/reports/overview'),
+    otherAdmin.get('/reports/overview'),
   );
   assert.deepEqual([medianDaysToReady, taskTimes, targetDaysToReady], [null, [], 5]);
 });

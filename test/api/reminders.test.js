@@ -22,7 +22,7 @@ after(server.stop);
 
 const listReminders = (user) => listTitles(user, 'key_reminders');
 
-const lendKeyToPrep = async () => {
+const checkOutKeyToPrep = async () => {
   const team = await createTeam(server);
   const vehicle = await checkIn(team.sales, { ...KEYLESS_FORD, keyNumber: '14' });
   await takeKey(team.prep, vehicle);
@@ -102,7 +102,7 @@ test('an import alerts nobody and starts no reminder', async () => {
 });
 
 test('a key that is out for four hours reminds only its holder, once', async () => {
-  const { sales, prep } = await lendKeyToPrep();
+  const { sales, prep } = await checkOutKeyToPrep();
 
   await runJobsAfter(4 * HOUR_MS - MINUTE_MS);
   assert.deepEqual(await listReminders(prep), []);
@@ -114,7 +114,7 @@ test('a key that is out for four hours reminds only its holder, once', async () 
 });
 
 test('taking a key over starts its four hours again', async () => {
-  const { sales, vehicle } = await lendKeyToPrep();
+  const { sales, vehicle } = await checkOutKeyToPrep();
   await runJobsAfter(5 * HOUR_MS);
   await takeKey(sales, vehicle);
 

@@ -81,13 +81,13 @@ test('a pending joiner withdraws and returns to Join', async ({ server, team, op
 test.describe('on a server that allows new workspaces', () => {
   test.use({ serverOptions: { environment: { ALLOW_NEW_WORKSPACES: 'true' } } });
 
-  test('a newcomer sets up a second dealership with a transparent logo', async ({
+  test('a new user sets up a second dealership with a transparent logo', async ({
     server,
     team,
     openDevice,
   }) => {
-    const newcomer = await signIn(server);
-    const page = await openDevice({ user: newcomer });
+    const user = await signIn(server);
+    const page = await openDevice({ user });
 
     await page.getByRole('button', { name: 'Set up a dealership' }).click();
     await fillFields(page, { 'Dealership name': 'South Motors', 'Your name': 'Sol South' });
@@ -96,9 +96,9 @@ test.describe('on a server that allows new workspaces', () => {
     await getButton(page, 'Create dealership').click();
 
     await expect(page.getByRole('img', { name: 'South Motors logo' })).toBeVisible();
-    const { workspace } = await readBody(newcomer.get('/me'));
+    const { workspace } = await readBody(user.get('/me'));
     expect(workspace.id).not.toBe(team.workspace.id);
-    const logo = await readBody(newcomer.get('/workspace/logo'));
+    const logo = await readBody(user.get('/workspace/logo'));
     expect(await sharp(logo).stats()).toMatchObject({ isOpaque: false });
   });
 });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { listCommandAlerts } from '@keyrail/domain/alerts/changeAlerts';
 import { listDueReminders } from '@keyrail/domain/alerts/reminders';
-import { formatAlertBody } from '@keyrail/domain/alerts/wording';
+import { formatAlertBody } from '@keyrail/domain/alerts/messages';
 
 import {
   ACTORS,

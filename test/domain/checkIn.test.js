@@ -14,7 +14,7 @@ import {
 
 const VIN = 'WF0AXXGCHAKK47291';
 
-const checkInBeside = (otherVehicle, fields) =>
+const checkInWithExisting = (otherVehicle, fields) =>
   runCommand(null, 'checkIn', { mileage: 1, ...fields }, { otherVehicles: [otherVehicle] });
 
 test('a check-in creates an arrived vehicle with four tasks to do', () => {
@@ -66,7 +66,7 @@ test('an edit cannot remove the only identifier', () => {
 for (const fields of [{ vrm: 'ab12 cde' }, { vin: VIN }]) {
   test(`a live vehicle with the same ${Object.keys(fields)} blocks a check-in`, () => {
     const existing = buildVehicle({ vin: VIN });
-    assert.throws(() => checkInBeside(existing, fields), {
+    assert.throws(() => checkInWithExisting(existing, fields), {
       message: 'Already in stock – open it?',
       details: { vehicleId: existing.id, stage: 'arrived' },
     });
@@ -74,18 +74,18 @@ for (const fields of [{ vrm: 'ab12 cde' }, { vin: VIN }]) {
 }
 
 test('a matching last six does not block a check-in', () => {
-  const { vehicle } = checkInBeside(buildVehicle({ vin: VIN }), { lastSix: 'K47291' });
+  const { vehicle } = checkInWithExisting(buildVehicle({ vin: VIN }), { lastSix: 'K47291' });
   assert.equal(vehicle.lastSix, 'K47291');
 });
 
 test('a sold vehicle still blocks a check-in', () => {
   const sold = moveToStage(buildVehicle(), 'sold');
-  assert.throws(() => checkInBeside(sold, { vrm: 'AB12CDE' }), { code: 'duplicate_vehicle' });
+  assert.throws(() => checkInWithExisting(sold, { vrm: 'AB12CDE' }), { code: 'duplicate_vehicle' });
 });
 
 test('an archived vehicle does not block a check-in', () => {
   const archived = moveToStage(buildVehicle({ keyNumber: '14' }), 'archived');
-  const { vehicle } = checkInBeside(archived, { vrm: 'AB12CDE', keyNumber: '14' });
+  const { vehicle } = checkInWithExisting(archived, { vrm: 'AB12CDE', keyNumber: '14' });
   assert.equal(vehicle.keyNumber, '14');
 });
 
@@ -98,7 +98,7 @@ test('an edit cannot take the VRM of a live vehicle', () => {
 
 test('a key conflict names the other vehicle by its VRM', () => {
   assert.throws(
-    () => checkInBeside(buildVehicle({ keyNumber: '14' }), { vrm: 'A1', keyNumber: '14' }),
+    () => checkInWithExisting(buildVehicle({ keyNumber: '14' }), { vrm: 'A1', keyNumber: '14' }),
     {
       status: 409,
       message: 'Key 14 is on AB12CDE',
@@ -108,7 +108,7 @@ test('a key conflict names the other vehicle by its VRM', () => {
 
 test('a key conflict names a vehicle without a VRM by its last six', () => {
   const newCar = buildVehicle({ vrm: null, lastSix: 'K47291', keyNumber: '14' });
-  assert.throws(() => checkInBeside(newCar, { vrm: 'A1', keyNumber: '14' }), {
+  assert.throws(() => checkInWithExisting(newCar, { vrm: 'A1', keyNumber: '14' }), {
     message: 'Key 14 is on K47291',
   });
 });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { normalizeIdentifier, VRM_PATTERN } from '@keyrail/domain/identifiers';
 import { rankCandidates, selectCandidates } from '@keyrail/domain/readings/candidates';
-import { toWords } from '@keyrail/domain/readings/glyphs';
+import { createGlyphWords } from '@keyrail/domain/readings/glyphs';
 import { findVrmMatches } from '@keyrail/domain/readings/plates';
 import fc from 'fast-check';
 
@@ -13,7 +13,7 @@ const PROPERTY_OPTIONS = { seed: 5, numRuns: 100 };
 
 const selectVrms = (readings) => selectCandidates(rankCandidates(readings, findVrmMatches));
 
-const readVrm = (text) => selectVrms([{ words: toWords(text) }]).text;
+const readVrm = (text) => selectVrms([{ words: createGlyphWords(text) }]).text;
 
 const EXAMPLES = [
   ['repairs O, 0, I and 1 by position', '0E2I XK0', 'OE21XKO'],
@@ -47,7 +47,7 @@ test('offers the other reading of an uncertain character second', () => {
   assert.deepEqual(selectVrms([{ words }]).candidates.slice(0, 2), ['AB12CDV', 'AB12CDY']);
 });
 
-test('restores a faint character that the layout needs', () => {
+test('restores a low-probability character that the layout needs', () => {
   assert.equal(selectVrms([{ words: toWordsWithGlyph('AB12 C?E', { D: 0.2 }) }]).text, 'AB12CDE');
 });
 
@@ -56,14 +56,16 @@ test('removes a doubtful character that breaks the layout', () => {
 });
 
 test('readings that agree outvote one that differs', () => {
-  const readings = ['AB12 CDF', 'AB12 CDE', 'AB12 CDE'].map((text) => ({ words: toWords(text) }));
+  const readings = ['AB12 CDF', 'AB12 CDE', 'AB12 CDE'].map((text) => ({
+    words: createGlyphWords(text),
+  }));
   assert.equal(selectVrms(readings).text, 'AB12CDE');
 });
 
 test('the reading with the greater weight wins', () => {
   const readings = [
-    { words: toWords('YK71 RZT'), weight: 1 },
-    { words: toWords('AB12 CDE'), weight: 4 },
+    { words: createGlyphWords('YK71 RZT'), weight: 1 },
+    { words: createGlyphWords('AB12 CDE'), weight: 4 },
   ];
   assert.equal(selectVrms(readings).text, 'AB12CDE');
 });

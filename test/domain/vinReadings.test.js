@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { VIN_PATTERN } from '@keyrail/domain/identifiers';
 import { rankCandidates, selectCandidates } from '@keyrail/domain/readings/candidates';
-import { toWords } from '@keyrail/domain/readings/glyphs';
+import { createGlyphWords } from '@keyrail/domain/readings/glyphs';
 import { findVinMatches, hasValidCheckDigit, parseBarcodeVin } from '@keyrail/domain/readings/vins';
 import fc from 'fast-check';
 
@@ -14,7 +14,8 @@ const PROPERTY_OPTIONS = { seed: 17, numRuns: 100 };
 
 const selectVins = (readings) => selectCandidates(rankCandidates(readings, findVinMatches));
 
-const readVin = (...lines) => selectVins(lines.map((line) => ({ words: toWords(line) }))).text;
+const readVin = (...lines) =>
+  selectVins(lines.map((line) => ({ words: createGlyphWords(line) }))).text;
 
 const EXAMPLES = [
   ['repairs O and I', 'WFOAXXGCHAKK4729I', VIN],
@@ -78,7 +79,7 @@ test('property: a correctly read VIN is never changed, whatever its check digit'
 test('property: any readings give only valid VINs', () => {
   const property = fc.property(readingsArbitrary, (readings) => {
     const lines = readings.map(({ words }) => ({
-      words: [[...words.flat(), ...toWords('K47291')[0]]],
+      words: [[...words.flat(), ...createGlyphWords('K47291')[0]]],
     }));
     for (const candidate of selectVins(lines).candidates) assert.match(candidate, VIN_PATTERN);
   });

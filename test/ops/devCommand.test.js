@@ -16,7 +16,7 @@ const DATABASE_NAME = `keyrail_dev_${randomBytes(8).toString('hex')}`;
 const PREFERRED_APP_PORT = 8081;
 const TIMEOUT_MS = 300_000;
 
-/** Runs `npm run dev` in a process group of its own, which `interrupt` signals as Ctrl-C does. */
+/** Runs `npm run dev` in a process group of its own, which `sendInterrupt` signals as Ctrl-C does. */
 const spawnDevCommand = () => {
   const child = spawn('npm', ['run', 'dev'], {
     env: { ...process.env, KEYRAIL_DEV_DATABASE: DATABASE_NAME },
@@ -34,12 +34,12 @@ const spawnDevCommand = () => {
     return value[0].match(pattern)?.[1] ?? readOutput(pattern);
   };
 
-  const interrupt = async () => {
+  const sendInterrupt = async () => {
     if (child.stdout.readable) process.kill(-child.pid, 'SIGINT');
     await closePromise;
   };
 
-  return { groupId: child.pid, readOutput, interrupt };
+  return { groupId: child.pid, readOutput, sendInterrupt };
 };
 
 const listRunningProcesses = (groupId) =>
@@ -65,7 +65,7 @@ describe('npm run dev', { timeout: TIMEOUT_MS }, () => {
   };
 
   after(async () => {
-    await devCommand.interrupt();
+    await devCommand.sendInterrupt();
     await dropDatabase(DATABASE_NAME);
     await dropDatabase(`${DATABASE_NAME}_loading`);
     await rm(getMediaDirectory(DATABASE_NAME), { recursive: true, force: true });
@@ -75,7 +75,7 @@ describe('npm run dev', { timeout: TIMEOUT_MS }, () => {
     devCommand = spawnDevCommand();
     await devCommand.readOutput(/(Loading the demo dealership)/);
 
-    await devCommand.interrupt();
+    await devCommand.sendInterrupt();
 
     assert.equal(await hasDatabase(DATABASE_NAME), false);
   });
@@ -146,7 +146,7 @@ describe('npm run dev', { timeout: TIMEOUT_MS }, () => {
     it('leaves no process running after SIGINT', async () => {
       assert.notDeepEqual(listRunningProcesses(devCommand.groupId), []);
 
-      await devCommand.interrupt();
+      await devCommand.sendInterrupt();
 
       // Metro's workers can exit a moment after their parent.
       await expect.poll(() => listRunningProcesses(devCommand.groupId)).toEqual([]);

@@ -6,7 +6,7 @@ import { getDatabaseUrl } from '../../dev/database.js';
 import { createApiClient, readBody } from '../support/apiClient.js';
 import { createDeployment } from '../support/deployment.js';
 import { startLocalRegistry } from '../support/localRegistry.js';
-import { listTopic } from '../support/notifications.js';
+import { listTopicNotifications } from '../support/notifications.js';
 import { createOwnedDatabase } from '../support/ownedDatabase.js';
 import { ROUTE_TABLE, sendRequest } from '../support/routes/routeTable.js';
 import { commitStockFile, createStockRows } from '../support/spreadsheets.js';
@@ -80,7 +80,7 @@ test('the reminder job reports a car that has had no key for two hours, once', a
   const madeAt = new Date(Date.now() - 3 * HOUR_MS).toISOString();
   const vehicle = await readBody(request.set('Made-At', madeAt));
   await Promise.all([deployment.runJobs(), deployment.runJobs()]);
-  const reminders = await listTopic(team.manager, 'key_reminders');
+  const reminders = await listTopicNotifications(team.manager, 'key_reminders');
   assert.deepEqual(
     reminders.map(({ vehicleId }) => vehicleId),
     [vehicle.id],

@@ -54,8 +54,8 @@ test('a device that was ahead of the backup reloads, even once the counter has p
 
 for (const [name, server] of Object.entries({ 'a plain owner': source, 'the new owner': target })) {
   test(`the policies hold under ${name}`, async () => {
-    const { admin: outsider } = await createWorkspace(server);
-    assert.equal((await server.queryAs(outsider, 'SELECT FROM vehicles')).rowCount, 0);
+    const { admin: otherAdmin } = await createWorkspace(server);
+    assert.equal((await server.queryAs(otherAdmin, 'SELECT FROM vehicles')).rowCount, 0);
   });
 
   test(`the guards hold under ${name}`, async () => {

@@ -19,7 +19,7 @@ const readVehicles = async (content) => {
   return rows.map(({ fields, arrivedAt, problems }) => ({ fields, arrivedAt, problems }));
 };
 
-const saveAs = (config) => Papa.unparse([HEADINGS, ...ROWS], config);
+const buildCsv = (config) => Papa.unparse([HEADINGS, ...ROWS], config);
 
 const mapColumn = (heading, mapCell) => [
   HEADINGS,
@@ -28,7 +28,7 @@ const mapColumn = (heading, mapCell) => [
   ),
 ];
 
-const respellColumn = (heading, mapCell) => Papa.unparse(mapColumn(heading, mapCell));
+const buildCsvWithColumn = (heading, mapCell) => Papa.unparse(mapColumn(heading, mapCell));
 
 const DATE_FORMATS = [
   'dd/MM/yyyy',
@@ -45,14 +45,14 @@ const DATE_FORMATS = [
 ];
 
 const VARIANTS = {
-  semicolons: saveAs({ delimiter: ';' }),
-  tabs: saveAs({ delimiter: '\t' }),
-  'vertical bars': saveAs({ delimiter: '|' }),
-  'a space after each comma': saveAs({ delimiter: ', ' }),
-  'every value quoted': saveAs({ quotes: true }),
-  'a sep= line': `sep=;\r\n${saveAs({ delimiter: ';' })}`,
-  'Windows line ends': saveAs({ newline: '\r\n' }),
-  'old Mac line ends': saveAs({ newline: '\r' }),
+  semicolons: buildCsv({ delimiter: ';' }),
+  tabs: buildCsv({ delimiter: '\t' }),
+  'vertical bars': buildCsv({ delimiter: '|' }),
+  'a space after each comma': buildCsv({ delimiter: ', ' }),
+  'every value quoted': buildCsv({ quotes: true }),
+  'a sep= line': `sep=;\r\n${buildCsv({ delimiter: ';' })}`,
+  'Windows line ends': buildCsv({ newline: '\r\n' }),
+  'old Mac line ends': buildCsv({ newline: '\r' }),
   'mixed line ends': CLEAN_TEXT.replace('\n', '\r\n'),
   'a UTF-8 byte order mark': `\uFEFF${CLEAN_TEXT}`,
   'Windows-1252': iconv.encode(CLEAN_TEXT, 'windows-1252'),
@@ -61,20 +61,20 @@ const VARIANTS = {
   'decomposed accents': CLEAN_TEXT.normalize('NFD'),
   'upper-case headings': Papa.unparse([HEADINGS.map((text) => text.toUpperCase()), ...ROWS]),
   'reversed columns': Papa.unparse([HEADINGS, ...ROWS].map((row) => row.toReversed())),
-  'spaced lower-case marks': respellColumn('Reg', (mark) =>
+  'spaced lower-case marks': buildCsvWithColumn('Reg', (mark) =>
     mark.toLowerCase().replace(/^..../, '$& '),
   ),
-  'lower-case VINs': respellColumn('VIN', (vin) => vin.toLowerCase()),
-  'keys as text formulas': respellColumn('Key', (key) => `="${key}"`),
-  'keys as decimals': respellColumn('Key', (key) => `${key}.0`),
-  'thousands commas': respellColumn('Mileage', (miles) => miles.replace(/...$/, ',$&')),
-  'thousands no-break spaces': respellColumn('Mileage', (miles) =>
+  'lower-case VINs': buildCsvWithColumn('VIN', (vin) => vin.toLowerCase()),
+  'keys as text formulas': buildCsvWithColumn('Key', (key) => `="${key}"`),
+  'keys as decimals': buildCsvWithColumn('Key', (key) => `${key}.0`),
+  'thousands commas': buildCsvWithColumn('Mileage', (miles) => miles.replace(/...$/, ',$&')),
+  'thousands no-break spaces': buildCsvWithColumn('Mileage', (miles) =>
     miles.replace(/...$/, '\u00A0$&'),
   ),
-  'mileage with its unit': respellColumn('Mileage', (miles) => `${miles}.00 miles`),
-  'mileage as an exponent': respellColumn('Mileage', (miles) => Number(miles).toExponential()),
-  'years with thousands commas': respellColumn('Year', (year) => year.replace(/...$/, ',$&')),
-  'a title with commas above semicolons': `Stock, used, January\n\n${saveAs({ delimiter: ';' })}`,
+  'mileage with its unit': buildCsvWithColumn('Mileage', (miles) => `${miles}.00 miles`),
+  'mileage as an exponent': buildCsvWithColumn('Mileage', (miles) => Number(miles).toExponential()),
+  'years with thousands commas': buildCsvWithColumn('Year', (year) => year.replace(/...$/, ',$&')),
+  'a title with commas above semicolons': `Stock, used, January\n\n${buildCsv({ delimiter: ';' })}`,
   'empty rows': CLEAN_TEXT.replaceAll('\n', '\n\n,,,,,,,,,\n  \n'),
   'repeated headings': Papa.unparse(ROWS.flatMap((row) => [HEADINGS, row])),
   'a total': `${CLEAN_TEXT}Total,,,,,,107364,,,\n`,
@@ -84,7 +84,7 @@ const VARIANTS = {
   ...Object.fromEntries(
     DATE_FORMATS.map((dateFormat) => [
       `dates as ${dateFormat}`,
-      respellColumn('Date in', (date) => format(parseISO(date), dateFormat)),
+      buildCsvWithColumn('Date in', (date) => format(parseISO(date), dateFormat)),
     ]),
   ),
 };

@@ -3,7 +3,7 @@
  * and a total over `limits.maxTotalBytes`. `onChange(key, valueOrNull)` follows every write.
  */
 export const createMemoryStorage = ({ items = new Map(), limits = {}, onChange } = {}) => {
-  const assertRoom = (key, value) => {
+  const assertWithinQuota = (key, value) => {
     const { maxValueBytes = Infinity, maxTotalBytes = Infinity } = limits;
     let totalBytes = Buffer.byteLength(value);
     if (totalBytes > maxValueBytes) throw new Error(`The value of ${key} is too large.`);
@@ -15,7 +15,7 @@ export const createMemoryStorage = ({ items = new Map(), limits = {}, onChange }
   };
 
   const setItem = async (key, value) => {
-    assertRoom(key, value);
+    assertWithinQuota(key, value);
     items.set(key, value);
     onChange?.(key, value);
   };

@@ -6,13 +6,13 @@ export const readNotifications = (user, after = undefined) =>
   readBody(user.get('/notifications').query({ after }));
 
 /** The user's latest notifications of `topic`, newest first. */
-export const listTopic = async (user, topic) => {
+export const listTopicNotifications = async (user, topic) => {
   const { notifications } = await readNotifications(user);
   return notifications.filter((notification) => notification.topic === topic);
 };
 
 export const listTitles = async (user, topic) =>
-  (await listTopic(user, topic)).map(({ title }) => title);
+  (await listTopicNotifications(user, topic)).map(({ title }) => title);
 
 export const markRead = (user, notifications) =>
   readBody(user.post('/notifications/read', { ids: listIds(notifications) }));

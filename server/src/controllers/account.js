@@ -40,7 +40,7 @@ export const updateProfile = async (request, response) => {
     apply: async ({ db, actor }) => {
       await updateMembership(db, actor, changes);
     },
-    readAnswer: ({ db, actor }) => findMembership(db, actor.id),
+    readResponseBody: ({ db, actor }) => findMembership(db, actor.id),
   });
   response.json(membership);
 };

@@ -25,7 +25,9 @@ export const requestSignoff = async (request, response) => {
     const [{ approvals }] = await executeCommands(write, [command]);
     return { approvalId: approvals[0].id };
   };
-  response.status(201).json(await runRequestWrite(request, { apply, readAnswer: readApproval }));
+  response
+    .status(201)
+    .json(await runRequestWrite(request, { apply, readResponseBody: readApproval }));
 };
 
 export const decideApproval = async (request, response) => {
@@ -45,5 +47,5 @@ export const decideApproval = async (request, response) => {
     else await decideVehicleApproval(write, approval);
     return { approvalId };
   };
-  response.json(await runRequestWrite(request, { apply, readAnswer: readApproval }));
+  response.json(await runRequestWrite(request, { apply, readResponseBody: readApproval }));
 };

@@ -44,7 +44,7 @@ export const addComment = async (request, response) => {
       const [outcome] = await executeCommands(write, [command]);
       return { commandId: outcome.command.id };
     },
-    readAnswer: ({ db }, { commandId }) => findCommandEvent(db, vehicleId, commandId),
+    readResponseBody: ({ db }, { commandId }) => findCommandEvent(db, vehicleId, commandId),
   });
   response.status(201).json(event);
 };

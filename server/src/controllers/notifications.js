@@ -65,7 +65,7 @@ export const updatePreferences = async (request, response) => {
       const storedPreferences = await findAlertPreferences(db, actor.id);
       await saveAlertPreferences(db, actor.id, { ...storedPreferences, ...changes });
     },
-    readAnswer: ({ db, actor }) => findAlertPreferences(db, actor.id),
+    readResponseBody: ({ db, actor }) => findAlertPreferences(db, actor.id),
   });
   response.json(preferences);
 };

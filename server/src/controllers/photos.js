@@ -46,7 +46,7 @@ export const uploadPhoto = async (request, response) => {
       await storePhoto(write, command, image);
       return { photoId };
     },
-    readAnswer: ({ db }, result) => findPhoto(db, result.photoId),
+    readResponseBody: ({ db }, result) => findPhoto(db, result.photoId),
   });
   response.status(201).json(photo);
 };
@@ -59,7 +59,7 @@ export const deletePhoto = async (request, response) => {
   });
   const vehicle = await runRequestWrite(request, {
     apply: (write) => discardPhoto(write, command),
-    readAnswer: ({ db }) => requireVehicle(db, request),
+    readResponseBody: ({ db }) => requireVehicle(db, request),
   });
   response.json(vehicle);
 };

@@ -21,7 +21,8 @@ const runVehicleCommand = (request, { type, vehicleId, input = request.body }) =
       await executeCommands(write, [command]);
       return { vehicleId };
     },
-    readAnswer: ({ db, workspace }, result) => findVehicle(db, workspace.id, result.vehicleId),
+    readResponseBody: ({ db, workspace }, result) =>
+      findVehicle(db, workspace.id, result.vehicleId),
   });
 };
 

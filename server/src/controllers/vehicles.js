@@ -29,9 +29,9 @@ export const getVehicles = async (request, response) => {
 };
 
 export const getVehicle = async (request, response) => {
-  const answer = await readAsCaller(request, async (db) => {
+  const body = await readAsCaller(request, async (db) => {
     const vehicle = await requireVehicle(db, request);
     return { ...vehicle, photos: await listVehiclePhotos(db, vehicle.id) };
   });
-  response.json(answer);
+  response.json(body);
 };

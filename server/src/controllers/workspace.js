@@ -18,7 +18,7 @@ import { CACHE_AND_REVALIDATE, CACHE_FOREVER, sendImage } from './support/sendIm
 const changeWorkspace = (request, apply) =>
   runRequestWrite(request, {
     apply,
-    readAnswer: ({ db, workspace }) => findWorkspace(db, workspace.id),
+    readResponseBody: ({ db, workspace }) => findWorkspace(db, workspace.id),
   });
 
 /** A null `content` removes the logo. Each logo has a new name, and so a new URL. */

@@ -9,7 +9,7 @@ import { findAlertPreferences } from '../models/alertPreferences.js';
 import { findApproval } from '../models/approvals.js';
 import { findMembership } from '../models/memberships.js';
 import {
-  completeEmail,
+  dequeueAlertEmails,
   listEmailDueNotifications,
   listEmailRecipients,
   tryLockEmailRecipient,
@@ -53,21 +53,21 @@ const sendEmail = async ({ mailer, settings }, db, userId, notifications) => {
 };
 
 /** The queue changes only after SMTP accepts the e-mail, so a failure leaves it for the next run. */
-const emailRecipient = (context, recipient) =>
+const sendDueAlerts = (context, recipient) =>
   context.database.runAsSystem(async (db) => {
     if (!(await tryLockEmailRecipient(db, recipient.userId))) return;
     const now = context.clock.now();
     const due = await listEmailDueNotifications(db, recipient, getCutoffs(now));
     const sendable = await filterSendable(db, recipient.userId, due);
     if (sendable.length > 0) await sendEmail(context, db, recipient.userId, sendable);
-    await completeEmail(db, { dueIds: listIds(due), sentIds: listIds(sendable), sentAt: now });
+    await dequeueAlertEmails(db, { dueIds: listIds(due), sentIds: listIds(sendable), sentAt: now });
   });
 
 export const sendAlertEmails = async (context) => {
   const { database, clock, logger } = context;
   for (const recipient of await listEmailRecipients(database.system, getCutoffs(clock.now()))) {
     try {
-      await emailRecipient(context, recipient);
+      await sendDueAlerts(context, recipient);
     } catch (error) {
       if (error.code !== 'mail_unavailable') throw error;
       logger.warn({ error, userId: recipient.userId }, 'Alert e-mail not sent; it stays queued');

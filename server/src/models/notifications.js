@@ -1,4 +1,4 @@
-import { formatAlertBody } from '@keyrail/domain/alerts/wording';
+import { formatAlertBody } from '@keyrail/domain/alerts/messages';
 import { FORMER_MEMBER_NAME } from '@keyrail/domain/labels';
 import sql from 'sql-template-tag';
 import { insertRecords, selectFields } from './columns.js';
@@ -78,7 +78,7 @@ export const tryLockEmailRecipient = async (db, userId) => {
 };
 
 /** Takes `dueIds` off the e-mail queue, and records that those in `sentIds` went at `sentAt`. */
-export const completeEmail = (db, { dueIds, sentIds, sentAt }) =>
+export const dequeueAlertEmails = (db, { dueIds, sentIds, sentAt }) =>
   db.query(sql`
     UPDATE notifications
     SET is_email_pending = false,

@@ -30,10 +30,13 @@ export const createChangeListener = (database, logger) => {
 
   const scheduleReconnect = () => {
     if (isStopped) return;
-    reconnectTimeout = setTimeout(() => connect().catch(logConnectionError), RECONNECT_DELAY_MS);
+    reconnectTimeout = setTimeout(
+      () => startListening().catch(logConnectionError),
+      RECONNECT_DELAY_MS,
+    );
   };
 
-  const connect = async () => {
+  const startListening = async () => {
     const newClient = database.createClient();
     client = newClient;
     newClient.on('notification', ({ payload }) => wakeWorkspace(payload));
@@ -79,5 +82,5 @@ export const createChangeListener = (database, logger) => {
     await client?.end();
   };
 
-  return { start: connect, stop, getSequence: () => sequence, waitForChange };
+  return { start: startListening, stop, getSequence: () => sequence, waitForChange };
 };

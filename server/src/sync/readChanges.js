@@ -41,7 +41,7 @@ const getNextPosition = (position, page, counter) =>
     ? { vehicleRevision: page.lastRevision, baseRevision: position.baseRevision }
     : { vehicleRevision: Math.max(page.lastRevision, counter), baseRevision: counter };
 
-const readAnswer = async ({ database, vehiclePageCache }, caller, knownPosition) => {
+const readChangesAfter = async ({ database, vehiclePageCache }, caller, knownPosition) => {
   const { feed } = caller;
   const isReset = knownPosition === null;
   const position = knownPosition ?? { vehicleRevision: 0, baseRevision: feed.revision };
@@ -67,11 +67,11 @@ const readAnswer = async ({ database, vehiclePageCache }, caller, knownPosition)
 };
 
 /**
- * What changed for `caller` after `cursor`: the shared `prefix` of the answer, and its other
+ * What changed for `caller` after `cursor`: the shared `prefix` of the response, and its other
  * `fields`. The counter in `caller.feed` was read before any row, so no change is skipped.
  */
 export const readChanges = (context, caller, cursor) => {
   const position = parseCursor(cursor, caller.feed);
-  if (position) return readAnswer(context, caller, position);
-  return context.database.enqueueReload(() => readAnswer(context, caller, null));
+  if (position) return readChangesAfter(context, caller, position);
+  return context.database.enqueueReload(() => readChangesAfter(context, caller, null));
 };

@@ -9,7 +9,7 @@ const PAGE_SIZE = 500;
 const MAX_CACHE_BYTES = 16 * 1024 * 1024;
 const MAX_CACHED_PAGES = 2000;
 
-/** `prefix` starts the answer, so devices that share a page share its serialising and compressing. */
+/** `prefix` starts the response, so a page is serialised and compressed once for all devices. */
 const buildPage = async (vehicles, hasMore) => ({
   prefix: await createSharedPrefix(`{"vehicles":${JSON.stringify(vehicles)}`),
   vehicleCount: vehicles.length,

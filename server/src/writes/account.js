@@ -40,9 +40,9 @@ export const requestMembership = async (context, caller, input) => {
   }
   await writeAsAccountOwner(context, { userId: caller.userId, workspaceId }, (write) =>
     applyOnce(write.db, idempotency, async () => {
-      const stateHere = write.actor?.workspaceId === workspaceId ? write.actor.state : null;
-      if (stateHere === 'pending') return;
-      if (write.actor && stateHere !== 'rejected') throw createAlreadyMemberError();
+      const membershipState = write.actor?.workspaceId === workspaceId ? write.actor.state : null;
+      if (membershipState === 'pending') return;
+      if (write.actor && membershipState !== 'rejected') throw createAlreadyMemberError();
       await openJoinRequest(write, displayName);
     }),
   );

@@ -1,9 +1,11 @@
-import { DIGITS, LETTERS, toWords } from '@keyrail/domain/readings/glyphs';
+import { DIGITS, LETTERS, createGlyphWords } from '@keyrail/domain/readings/glyphs';
 import fc from 'fast-check';
 
 /** The words of `text`, with `glyph` in place of its question mark. */
 export const toWordsWithGlyph = (text, glyph) =>
-  toWords(text).map((word) => word.map((original) => ('?' in original ? glyph : original)));
+  createGlyphWords(text).map((word) =>
+    word.map((original) => ('?' in original ? glyph : original)),
+  );
 
 const characterArbitrary = fc.constantFrom(...DIGITS, ...LETTERS);
 

@@ -47,7 +47,7 @@ const defineListRoute = (route, access, query = {}) => ({
 /** A request about a new car of the team. `createInput(vehicle, team)` may replace `params`. */
 const defineVehicleRoute = (row, createInput = () => ({})) => ({
   ...row,
-  refusals: { outsider: 404 },
+  refusals: { otherWorkspace: 404 },
   createInput: async ({ team }) => {
     const vehicle = await checkIn(team.admin, { keyNumber: createVrm() });
     return { params: { id: vehicle.id }, ...(await createInput(vehicle, team)) };

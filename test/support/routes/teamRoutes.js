@@ -4,7 +4,7 @@ import { readBody } from '../apiClient.js';
 import { PNG_CONTENT, uploadLogo } from '../photos.js';
 import { addPendingMember, createEmail, findApproval } from '../team.js';
 
-const APPROVED_MEMBER_REFUSALS = { suspended: 409, active: 409, outsider: 409 };
+const APPROVED_MEMBER_REFUSALS = { suspended: 409, active: 409, otherWorkspace: 409 };
 
 const requestCode = async ({ anonymous, inbox }) => {
   const email = createEmail();
@@ -66,7 +66,7 @@ export const TEAM_ROUTES = [
   {
     route: 'GET /workspace/logo',
     access: 'prep',
-    refusals: { outsider: 404 },
+    refusals: { otherWorkspace: 404 },
     needsOwnTeam: true,
     createInput: async ({ team }) => {
       await uploadLogo(team.admin);
@@ -84,7 +84,7 @@ export const TEAM_ROUTES = [
   {
     route: 'PATCH /members/:id',
     access: 'admin',
-    refusals: { outsider: 404 },
+    refusals: { otherWorkspace: 404 },
     createInput: ({ team }) => ({
       params: { id: team.prep.id },
       body: { role: 'prep', state: 'active', trades: ['valet'] },
@@ -94,7 +94,7 @@ export const TEAM_ROUTES = [
     route: 'POST /approvals/:id/decision',
     variant: 'a request to join',
     access: 'admin',
-    refusals: { outsider: 404 },
+    refusals: { otherWorkspace: 404 },
     createInput: async ({ server, team }) => {
       const joiner = await addPendingMember(server, team);
       const { id } = await findApproval(team.admin, joiner.id);

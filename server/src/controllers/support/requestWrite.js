@@ -34,12 +34,15 @@ export const buildCommand = (request, { type, vehicleId, input }) => {
 
 /**
  * Runs `apply(write)` as the caller, once for each Idempotency-Key. Then, for a repeat too,
- * resolves to `readAnswer(write, result)`, where `result` is what `apply` returned.
+ * resolves to `readResponseBody(write, result)`, where `result` is what `apply` returned.
  */
-export const runRequestWrite = (request, { apply, readAnswer = (_write, result) => result }) => {
+export const runRequestWrite = (
+  request,
+  { apply, readResponseBody = (_write, result) => result },
+) => {
   const idempotency = getIdempotency(request);
   return writeAsMember(request.context, request.caller, async (write) => {
     const result = await applyOnce(write.db, idempotency, () => apply(write));
-    return readAnswer(write, result);
+    return readResponseBody(write, result);
   });
 };

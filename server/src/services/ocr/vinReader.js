@@ -1,5 +1,5 @@
 import { rankCandidates, selectCandidates } from '@keyrail/domain/readings/candidates';
-import { getGlyphConfidence, toWords } from '@keyrail/domain/readings/glyphs';
+import { getGlyphConfidence, createGlyphWords } from '@keyrail/domain/readings/glyphs';
 import {
   findVinMatches,
   getVinLikelihood,
@@ -14,16 +14,16 @@ import { alignRegion, getAspectRatio, isSameLine, reverseRegion } from './region
 const MIN_ASPECT_RATIO = 2.5;
 const TYPICAL_ASPECT_RATIO = 9;
 const ORIENTATION_SAMPLE_COUNT = 3;
-const DECISIVE_LEGIBILITY_MARGIN = 8;
-const MIN_LEGIBLE_SHARE = 0.85;
+const SUFFICIENT_LEGIBILITY_MARGIN = 8;
+const MIN_LEGIBLE_FRACTION = 0.85;
 const SUFFICIENT_SCORE = 0.25;
-const PROMISING_SCORE = 0.002;
+const MIN_REREAD_SCORE = 0.002;
 const MAX_REREAD_COUNT = 3;
 const MAX_BARCODE_SKEW = 0.05;
 const BARCODE_WEIGHT = 5;
 
 /** `defaultAngle` applies until text is found: the detector merges dense lines that are sideways. */
-const PASSES = [
+const DETECTION_PASSES = [
   { size: 800, maxRegionCount: 20, defaultAngle: 0 },
   { size: 1088, maxRegionCount: 12, defaultAngle: Math.PI / 2 },
   { size: 480, maxRegionCount: 6, defaultAngle: 0, blur: 1 },
@@ -37,7 +37,7 @@ const CROP_VARIANTS = [
   { blur: 1.8, heightScale: 0.85, stretch: 0.8, padding: 1.5 },
 ];
 
-/** Approximates the number of glyphs that were recognised beyond doubt. */
+/** Approximates the number of glyphs that were recognised with high confidence. */
 const getLegibility = (words) =>
   words.flat().reduce((total, glyph) => total + getGlyphConfidence(glyph) ** 8, 0);
 
@@ -49,7 +49,7 @@ const findTextAngle = async (engine, image, regions) => {
     const region = alignRegion(sample, angle);
     margin += getLegibility(await engine.recognizeWords(image, region));
     margin -= getLegibility(await engine.recognizeWords(image, reverseRegion(region)));
-    if (Math.abs(margin) >= DECISIVE_LEGIBILITY_MARGIN) break;
+    if (Math.abs(margin) >= SUFFICIENT_LEGIBILITY_MARGIN) break;
   }
   return margin >= 0 ? angle : angle + Math.PI;
 };
@@ -60,16 +60,16 @@ const getBestScore = (readings) => rankCandidates(readings, findVinMatches)[0]?.
 
 const hasVin = (readings) => getBestScore(readings) >= SUFFICIENT_SCORE;
 
-const isPromising = (reading) =>
+const isRereadCandidate = (reading) =>
   (reading.regions.length === 1 && resemblesVin(reading.words)) ||
-  getBestScore([reading]) >= PROMISING_SCORE;
+  getBestScore([reading]) >= MIN_REREAD_SCORE;
 
 /** Whether a reading is clearly a label's other wording, which later passes can skip. */
 const isLegiblePhrase = ({ regions, words }) =>
   regions.length === 1 &&
   words.length > 1 &&
   !resemblesVin(words) &&
-  getLegibility(words) >= words.flat().length * MIN_LEGIBLE_SHARE;
+  getLegibility(words) >= words.flat().length * MIN_LEGIBLE_FRACTION;
 
 const detectUnreadRegions = async (engine, photo, pass, previousReadings) => {
   const phraseRegions = previousReadings.filter(isLegiblePhrase).flatMap(({ regions }) => regions);
@@ -88,7 +88,7 @@ const readRegions = async (engine, photo, regions, { blur }) => {
     if (reading.regions.length > 1 && reading.words.some((word) => word.length >= VIN_LENGTH))
       continue;
     readings.push(reading);
-    if (rereadCount === MAX_REREAD_COUNT || !isPromising(reading)) continue;
+    if (rereadCount === MAX_REREAD_COUNT || !isRereadCandidate(reading)) continue;
     rereadCount += 1;
     readings.push(...(await rereadLines(engine, photo, [reading], CROP_VARIANTS)));
     if (hasVin(readings)) break;
@@ -100,7 +100,7 @@ const readRegions = async (engine, photo, regions, { blur }) => {
 const readPrintedText = async (engine, photo) => {
   const readings = [];
   let angle;
-  for (const pass of PASSES) {
+  for (const pass of DETECTION_PASSES) {
     const detectionPass = { ...pass, angle: angle ?? pass.defaultAngle };
     const regions = await detectUnreadRegions(engine, photo, detectionPass, readings);
     if (regions.length === 0) continue;
@@ -126,7 +126,7 @@ export const readVin = async (engine, photo) => {
     barcodeVins.push(...(await engine.readBarcodeVins(await deskewImage(photo, angle))));
   }
   const barcodeReadings = barcodeVins.map((vin) => ({
-    words: toWords(vin),
+    words: createGlyphWords(vin),
     weight: BARCODE_WEIGHT,
   }));
   return selectCandidates(rankCandidates([...barcodeReadings, ...readings], findVinMatches));

@@ -1,5 +1,5 @@
 /**
- * A register failed to answer. `reason` is 'refused', 'throttled', 'timeout' or 'unavailable'.
+ * A request to a register failed. `reason` is 'refused', 'throttled', 'timeout' or 'unavailable'.
  * It holds no URL, body or cause, because each of those can contain a registration mark.
  */
 export class RegisterError extends Error {

@@ -5,7 +5,7 @@ export const LIVE_DVSA_URL = 'https://history.mot.api.gov.uk';
 const DVSA_VARIABLES = ['DVSA_CLIENT_ID', 'DVSA_CLIENT_SECRET', 'DVSA_API_KEY', 'DVSA_TOKEN_URL'];
 
 /** A zod refinement. An incomplete set stops the start, instead of silently turning DVSA off. */
-export const checkDvsaVariables = (variables, refinement) => {
+export const validateDvsaVariables = (variables, refinement) => {
   const presentName = DVSA_VARIABLES.find((name) => variables[name]);
   if (!presentName) return;
   for (const name of DVSA_VARIABLES.filter((candidate) => !variables[candidate])) {

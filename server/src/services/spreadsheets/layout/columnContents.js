@@ -21,4 +21,5 @@ export const sampleColumn = (rows, columnIndex) =>
     .filter((text) => !isPlaceholder(text));
 
 /** True when more than half of `values` satisfy `predicate`. */
-export const isMostly = (values, predicate) => values.filter(predicate).length > values.length / 2;
+export const matchesMajority = (values, predicate) =>
+  values.filter(predicate).length > values.length / 2;

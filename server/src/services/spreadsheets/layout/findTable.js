@@ -30,7 +30,8 @@ const nameColumns = (headerCells, columnCount) => {
 const isTotalRow = ({ cells }) =>
   TOTAL_PATTERN.test(cells.find(isFilled).trim()) && !cells.some(isIdentifierValue);
 
-const isRuleRow = ({ cells }) => cells.every((cell) => isPlaceholder(cell.replace(/[=`]/g, '')));
+const isSeparatorRow = ({ cells }) =>
+  cells.every((cell) => isPlaceholder(cell.replace(/[=`]/g, '')));
 
 /** Printed reports repeat their headings on every page. */
 const isRepeatedHeader = ({ cells }, headerCells) =>
@@ -46,7 +47,7 @@ const buildTable = (sheet, headerLine = findHeaderLine(sheet.rows)) => {
     (row) =>
       row.line > headerLine &&
       !isTotalRow(row) &&
-      !isRuleRow(row) &&
+      !isSeparatorRow(row) &&
       !isRepeatedHeader(row, headerCells),
   );
   const columnCount = Math.max(

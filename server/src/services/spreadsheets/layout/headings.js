@@ -1,10 +1,11 @@
 import { cleanToken } from '../cells.js';
 import { parseIsNew } from '../values/keywords.js';
-import { isMostly } from './columnContents.js';
+import { matchesMajority } from './columnContents.js';
 
 const MAX_HEADING_LENGTH = 60;
 
-const matchMostValues = (pattern) => (values) => isMostly(values, (text) => pattern.test(text));
+const matchMostValues = (pattern) => (values) =>
+  matchesMajority(values, (text) => pattern.test(text));
 
 const isYearOrDateColumn = matchMostValues(
   /^\d{2,4}( ?\(?\d\d( reg)?\)?)?$|^\d+[-/.]\w+([-/.]\d+)?/i,
@@ -12,7 +13,7 @@ const isYearOrDateColumn = matchMostValues(
 const isYesNoColumn = matchMostValues(/^(y|n|yes|no|true|false)$/i);
 const isNumberColumn = matchMostValues(/^\d+( ?d(ays?)?)?$/i);
 const isProseColumn = matchMostValues(/^.{150}/);
-const isNewOrUsedColumn = (values) => isMostly(values, (text) => parseIsNew(text) !== null);
+const isNewOrUsedColumn = (values) => matchesMajority(values, (text) => parseIsNew(text) !== null);
 
 /** "Plate" and "Registration" also head the age identifier (69) and the date of registration. */
 const isMarkColumn = (values) => !isYearOrDateColumn(values);

@@ -2,14 +2,14 @@ import { createInvalidError } from '@keyrail/domain/errors';
 import { IDENTIFIER_FIELDS } from '@keyrail/domain/identifiers';
 import { cleanToken, quoteCell } from '../cells.js';
 import { splitKnownMake } from '../values/descriptions.js';
-import { isMostly, isVinValue, isVrmValue, sampleColumn } from './columnContents.js';
+import { matchesMajority, isVinValue, isVrmValue, sampleColumn } from './columnContents.js';
 import { getHeadingKeys, HEADING_RULES, matchesRule } from './headings.js';
 
 /** Headings of columns that describe another car, a business or another kind of reference. */
-const LOOK_ALIKE_HEADING_PATTERN =
+const UNRELATED_HEADING_PATTERN =
   /prev|old|former|px|partex|trade|cherished|loan|courtesy|customer|supplier|dealer|branch|stock|model|engine|code$|ref$|id$/;
 
-/** Fields that their values give away when no heading does. */
+/** Fields that are inferred from cell values when no heading matches. */
 const IDENTIFIER_TESTS = { vrm: isVrmValue, vin: isVinValue };
 const VEHICLE_NAME_TESTS = {
   make: (text) => splitKnownMake(text)?.remainder === '',
@@ -29,7 +29,8 @@ const findColumnByHeading = (columns, rules) => {
 const findColumnByContent = (columns, isFieldValue) =>
   columns.find(
     ({ keys, values }) =>
-      !keys.some((key) => LOOK_ALIKE_HEADING_PATTERN.test(key)) && isMostly(values, isFieldValue),
+      !keys.some((key) => UNRELATED_HEADING_PATTERN.test(key)) &&
+      matchesMajority(values, isFieldValue),
   );
 
 const buildMapping = (criteriaByField, findColumn) =>

@@ -103,12 +103,12 @@ export const readDate = (text, column) => {
 
 const readFullArrivalTime = (text, column) => {
   const day = parseDay(text, column);
-  const reject = (cause) => ({
+  const reportProblem = (cause) => ({
     problem: `The arrival date ${quoteCell(text)} ${cause}, so it is left out.`,
   });
-  if (!day) return reject('is not a day, month and year');
-  if (day.getFullYear() < MIN_ARRIVAL_YEAR) return reject('is too long ago');
-  if (formatDay(day) > column.today) return reject('is in the future');
+  if (!day) return reportProblem('is not a day, month and year');
+  if (day.getFullYear() < MIN_ARRIVAL_YEAR) return reportProblem('is too long ago');
+  if (formatDay(day) > column.today) return reportProblem('is in the future');
   return { value: new Date(Math.min(getInstant(text, day), column.now)).toISOString() };
 };
 

@@ -40,14 +40,14 @@ const FUEL_NAMES_BY_CODE = new Map([
   ['h', 'Hybrid'],
 ]);
 
-const toWords = (text) =>
+const normalizeWords = (text) =>
   text
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 
 const findKeyword = (patterns, text) => {
-  const words = toWords(text);
+  const words = normalizeWords(text);
   return patterns.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 };
 
@@ -56,17 +56,18 @@ export const parseStage = (text) => findKeyword(STAGE_PATTERNS, text);
 
 /** True for a status that says only that the car is held, which leaves the stage to the manager. */
 export const isGenericStatus = (text) =>
-  /^((in )?stock|unsold|active|on site|new|used)$/.test(toWords(text));
+  /^((in )?stock|unsold|active|on site|new|used)$/.test(normalizeWords(text));
 
-export const isNegative = (text) => /^(n|no|false|0|unsold|not sold)$/.test(toWords(text));
+export const isNegative = (text) => /^(n|no|false|0|unsold|not sold)$/.test(normalizeWords(text));
 
 /** Returns true for a new car, false for a used one, and null when `text` says neither. */
 export const parseIsNew = (text) => findKeyword(IS_NEW_PATTERNS, text);
 
 /** Reads a cell of a new-or-used column, where N means "no" under "New" and "new" under "N/U". */
 export const parseIsNewCell = (text, heading) => {
-  if (/^(is ?)?new$/.test(toWords(heading))) return /^(y|yes|true|1|new)$/.test(toWords(text));
-  return /^[nu]$/.test(toWords(text)) ? toWords(text) === 'n' : parseIsNew(text);
+  if (/^(is ?)?new$/.test(normalizeWords(heading)))
+    return /^(y|yes|true|1|new)$/.test(normalizeWords(text));
+  return /^[nu]$/.test(normalizeWords(text)) ? normalizeWords(text) === 'n' : parseIsNew(text);
 };
 
 export const expandFuelCode = (text) => FUEL_NAMES_BY_CODE.get(text.toLowerCase()) ?? text;
