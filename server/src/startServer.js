@@ -37,7 +37,7 @@ export const startServer = async ({ settings, services = {} }) => {
   let stopPromise;
 
   const releaseResources = async () => {
-    // The listener stops first: that answers the held polls, which the HTTP server waits for.
+    // The listener stops first: that ends the held polls, which the HTTP server waits for.
     await context.changeListener.stop();
     await Promise.all([httpServer?.stop(), scheduler.stop()]);
     await Promise.all([

@@ -27,7 +27,7 @@ export const createAlerts = (engine) => {
   const { services, store, request } = engine;
   const { storage, reportError } = services;
   const gateway = services.createPushGateway(engine);
-  // Requests run in order, so that an older answer never replaces a newer one.
+  // Requests run in order, so that an older response never replaces a newer one.
   const enqueue = createSerialQueue();
 
   const updateInbox = (action) => {

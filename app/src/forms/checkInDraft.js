@@ -6,7 +6,7 @@ import { clearStatusDates } from './registryFields.js';
 
 /**
  * `typed` holds only what the user entered, and `lookup` (`{ query, fields }`) only what a register
- * answered. They are merged on reading, so neither can overwrite the other.
+ * returned. They are merged on reading, so neither can overwrite the other.
  */
 const EMPTY_DRAFT = { identifierKind: 'vrm', typed: {}, lookup: null, photos: [] };
 
@@ -38,7 +38,7 @@ export const setDraftValue = (draft, field, text) => ({
   typed: { ...draft.typed, [field]: text },
 });
 
-/** Fills the blank fields. The answer to a `query` that is no longer current is ignored. */
+/** Fills the blank fields. The response to a `query` that is no longer current is ignored. */
 export const applyLookup = (draft, query, fields) => {
   if (!isCurrentQuery(draft, query)) return draft;
   const typed = filterFields(draft.typed, (text) => !isBlank(text));

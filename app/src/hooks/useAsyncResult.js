@@ -38,7 +38,7 @@ export const useAsyncResult = (load, debounceMs = 0) => {
 
   return {
     data: isSettled ? result.data : null,
-    /** The last answer, kept while the next one loads. */
+    /** The last result, kept while the next one loads. */
     latestData: run ? result.data : null,
     error,
     isLoading: Boolean(run) && !isSettled,

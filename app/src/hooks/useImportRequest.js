@@ -4,7 +4,7 @@ import { useServerRequest } from './useServerRequest.js';
 
 const IMPORT_TIMEOUT_MS = 180_000;
 
-/** The server reports nothing while it works, so the bar shows the upload and then the answer. */
+/** The server reports no progress, so the bar shows the upload and then the download. */
 const PROGRESS_AT = { start: 0.05, uploaded: 0.6, answered: 0.9 };
 
 const buildImportForm = (file, { mapping = {}, ...fields }) => {

@@ -39,7 +39,7 @@ export const useStockImport = () => {
 
   const commitImport = async () => {
     setActivity('importing');
-    // A retry after a lost answer reuses the key, and so reports the cars that were imported.
+    // A retry after a lost response reuses the key, and so reports the cars that were imported.
     const headers = { 'Idempotency-Key': state.idempotencyKey };
     const report = await sendFile(state.file, { ...state.options, commit: true }, headers);
     setState({ ...state, step: 'summary', report });

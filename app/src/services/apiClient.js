@@ -3,7 +3,7 @@ import axios from 'axios';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 
-/** No answer came from the Keyrail server, so a write may or may not have been committed. */
+/** No response came from the Keyrail server, so a write may or may not have been committed. */
 export class NetworkError extends Error {
   constructor(code, options) {
     super('This needs a connection. Check your signal and try again.', options);
@@ -12,7 +12,7 @@ export class NetworkError extends Error {
   }
 }
 
-/** True for a refusal or a missing answer, as opposed to a fault in the app. */
+/** True for a refusal or a missing response, as opposed to a fault in the app. */
 export const isRequestError = (error) =>
   error instanceof NetworkError || error instanceof KeyrailError;
 

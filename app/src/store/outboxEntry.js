@@ -1,7 +1,7 @@
 import { buildPhotoUrl, buildThumbnailUrl } from '@keyrail/domain/photos';
 import { buildTaskId } from '@keyrail/domain/tasks';
 
-// Derived facts of one outbox entry. docs/offline.md describes its fields.
+// Derived properties of one outbox entry. docs/offline.md describes its fields.
 
 export const isCheckInEntry = ({ command }) => command.type === 'checkIn';
 

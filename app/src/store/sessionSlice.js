@@ -7,7 +7,7 @@ export const sessionSlice = createSlice({
   initialState: {
     /** starting, locked, signedOut, noWorkspace, or the state of the membership. */
     status: 'starting',
-    /** The last answer of `GET /me`. */
+    /** The last response of `GET /me`. */
     profile: null,
     hasExpired: false,
     /** True while a token is stored behind a lock that the user did not open. */

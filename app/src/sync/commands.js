@@ -25,7 +25,7 @@ const describeResult = ({ vehicle: { vrm, lastSix }, events }) => ({
   events,
 });
 
-/** A clash that is already queued is the server's to refuse, and must not block further work. */
+/** Omits a duplicate that is already queued: the server refuses it, so it blocks no new command. */
 const listOtherVehicles = (state, vehicle, { type, fields }) => {
   if (type !== 'moveStage' && !UNIQUE_FIELDS.some((field) => fields[field])) return [];
   return selectAcceptedVehicles(state).filter(

@@ -88,9 +88,9 @@ export const createSyncEngine = (services, timing = SYNC_TIMING) => {
     return body;
   };
 
-  /** Sends a captured photo at once, as for a logo or a plate reading. */
-  const uploadPhoto = async ({ photo, fields = {}, fileFieldName, ...config }) => {
-    const data = await buildPhotoForm(services, photo, fields, fileFieldName);
+  /** Sends a captured photo at once, outside the outbox. */
+  const uploadPhoto = async ({ photo, fields, ...config }) => {
+    const data = await buildPhotoForm(services, photo, fields);
     return session.request({ method: 'post', timeout: timing.uploadTimeout, ...config, data });
   };
 

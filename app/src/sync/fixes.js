@@ -25,7 +25,7 @@ export const createFixes = ({ store, outbox, commands }) => {
     if (entry) await retryEntry(entry);
   };
 
-  /** The command keeps its id: the server stores no answer for a command that it refused. */
+  /** The command keeps its id: the server stores no response for a command that it refused. */
   const changeFields = async (entry, changes) => {
     const { command } = entry;
     const fields = parseCommandFields(command.type, { ...command.fields, ...changes });

@@ -18,15 +18,15 @@ export const storePhoto = async (services, pickedUri) => {
   return { fileName, width, height };
 };
 
-/** A multipart body with `fields` and then the stored photo, as `fileFieldName`. */
-export const buildPhotoForm = async (services, photo, fields, fileFieldName = 'photo') => {
+/** A multipart body with `fields` and then the stored photo. */
+export const buildPhotoForm = async (services, photo, fields) => {
   const filePart = await services.photoFiles.readUploadPart(photo.fileName);
   if (!filePart) {
     throw new KeyrailError(410, 'photo_missing', 'This photo is no longer on this device.');
   }
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  form.append(fileFieldName, filePart);
+  form.append('photo', filePart);
   return form;
 };
 

@@ -49,7 +49,7 @@ export const createPoller = (context) => {
     if (page.more || session.isProfileStale()) return 0;
     if (isReplaying) return timing.replayPollInterval;
     if (isIdle && wait === 0) return getIdleDelay(timing.unheldPollInterval);
-    // A server that is shutting down answers held polls at once, which must not become a busy loop.
+    // A server that is shutting down ends held polls at once, which must not become a busy loop.
     const minInterval = wait > 0 && !hasChanges(page) ? timing.minRetryDelay : 0;
     return getIdleDelay(Math.max(0, minInterval - (performance.now() - startTime)));
   };
@@ -126,7 +126,7 @@ export const createPoller = (context) => {
       wake();
     });
 
-  /** A request that began before the app was suspended or the network changed may never answer. */
+  /** A request that began before the app was suspended or the network changed may never settle. */
   const handleVisibilityChange = () => {
     if (isOffline()) currentPoll?.controller.abort();
     syncNow();

@@ -1,6 +1,6 @@
 import { NetworkError } from '../services/apiClient.js';
 
-/** Makes API requests with one token. After `close`, no request starts and no answer arrives. */
+/** Makes API requests with one token. After `close`, no request starts and no response arrives. */
 export const createRequester = ({ api, token, onUnauthorized }) => {
   const controllers = new Set();
   let isClosed = false;

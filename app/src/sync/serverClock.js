@@ -4,7 +4,7 @@ import { CLOCK_OFFSET_KEY } from './storageKeys.js';
 
 /** A smaller change of the offset is not worth a storage write. */
 const STORED_OFFSET_TOLERANCE_MS = 2000;
-/** A suspended phone can read an answer hours after the server wrote it. */
+/** A suspended phone can read a response hours after the server wrote it. */
 const MAX_ROUND_TRIP_MS = 30_000;
 
 /** The server's time as estimated on this device, whose own clock may be wrong. */
@@ -25,7 +25,7 @@ export const createServerClock = ({ services, store }) => {
 
     const minOffset = Date.parse(serverTime) - getDeviceTime();
     const maxOffset = Date.parse(serverTime) - requestTime;
-    // An offset within the bounds is kept, so that a slow answer cannot make it less accurate.
+    // An offset within the bounds is kept, so that a slow response cannot make it less accurate.
     if (offset < minOffset || offset > maxOffset) offset = minOffset;
     if (Math.abs(offset - storedOffset) <= STORED_OFFSET_TOLERANCE_MS) return;
     storedOffset = offset;

@@ -40,7 +40,7 @@ export const createSessionActions = ({ services, store, session, poller }) => {
     await signInWithToken(token);
   };
 
-  // Sent outside the session: a held poll may get its 401, and close the session, before the answer.
+  // Sent outside the session, which a held poll's 401 may close before this response arrives.
   const revokeToken = (method, url) => api.request({ method, url, token: session.getToken() });
 
   /** Works offline too: the token then leaves the device, and expires on the server. */

@@ -17,7 +17,7 @@ const toKeyrailError = (error) => {
   );
 };
 
-/** Answers every failure with `{ code, message }`. */
+/** Responds to every failure with `{ code, message }`. */
 export const handleError = (error, request, response, _next) => {
   const keyrailError = toKeyrailError(error);
   if (keyrailError.status >= 500) {

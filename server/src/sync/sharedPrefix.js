@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
-// Answers that start with the same text share its compression. A sync flush ends the prefix's
+// Responses that start with the same text share its compression. A sync flush ends the prefix's
 // blocks on a byte boundary, so a response's own blocks and the gzip trailer (RFC 1952) can follow.
 
 // One or two vehicles cost more to compress than to send.

@@ -41,7 +41,7 @@ const useNextOffer = () => {
 /** Offers biometric unlock and then notifications, once for each user of this device. */
 const FirstRunOffers = () => {
   const offer = useNextOffer();
-  const answer = useAction((applyAnswer) => applyAnswer(), { onError: showErrorToast });
+  const choice = useAction((applyChoice) => applyChoice(), { onError: showErrorToast });
   if (!offer) return null;
 
   const { accept, decline, ...texts } = offer;
@@ -49,8 +49,8 @@ const FirstRunOffers = () => {
     <ConfirmDialog
       {...texts}
       cancelLabel="Not now"
-      onConfirm={() => answer.run(accept)}
-      onCancel={() => answer.run(decline)}
+      onConfirm={() => choice.run(accept)}
+      onCancel={() => choice.run(decline)}
     />
   );
 };

@@ -7,13 +7,13 @@ import Avatar from '../display/Avatar.js';
 import AuthenticatedImage from '../images/AuthenticatedImage.js';
 
 /** Shows the workspace's initials until its logo, if it has one, has loaded. */
-const WorkspaceLogo = ({ workspace: { name, logoUrl }, size = 32, style }) => {
+const WorkspaceLogo = ({ workspace: { name, logoUrl }, size = 32 }) => {
   const logoSource = useServerImageSource(logoUrl);
   const [loadedUrl, setLoadedUrl] = useState(null);
   const isLogoVisible = Boolean(logoUrl) && loadedUrl === logoUrl;
 
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: size / 4 }, style]}>
+    <View style={[styles.tile, { width: size, height: size, borderRadius: size / 4 }]}>
       {!isLogoVisible && <Avatar name={name} size={size} tone="white" />}
       {logoUrl ? (
         <AuthenticatedImage

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../constants/theme.js';
 
-const Divider = ({ style }) => <View style={[styles.divider, style]} />;
+const Divider = () => <View style={styles.divider} />;
 
 const styles = StyleSheet.create({
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: COLORS.border },

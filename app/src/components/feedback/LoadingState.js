@@ -3,8 +3,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme.js';
 import Text from '../base/Text.js';
 
-const LoadingState = ({ message = 'Loading…', style }) => (
-  <View role="status" style={[styles.container, style]}>
+const LoadingState = ({ message = 'Loading…' }) => (
+  <View role="status" style={styles.container}>
     <ActivityIndicator aria-hidden size="large" color={COLORS.primary} />
     <Text variant="detail">{message}</Text>
   </View>

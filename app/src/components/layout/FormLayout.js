@@ -3,10 +3,10 @@ import PinnedFooter from './PinnedFooter.js';
 import ScrollPage from './ScrollPage.js';
 
 /** A form of readable width. Inside ScreenFrame, `footer` stays pinned above the keyboard. */
-const FormLayout = ({ footer, maxWidth = SIZES.form, ...pageProps }) => (
+const FormLayout = ({ footer, ...pageProps }) => (
   <>
-    <ScrollPage maxWidth={maxWidth} {...pageProps} />
-    {footer ? <PinnedFooter maxWidth={maxWidth}>{footer}</PinnedFooter> : null}
+    <ScrollPage maxWidth={SIZES.form} {...pageProps} />
+    {footer ? <PinnedFooter maxWidth={SIZES.form}>{footer}</PinnedFooter> : null}
   </>
 );
 

@@ -9,7 +9,7 @@ import { runAfterModalDismissal } from '../../utils/modalDismissal.js';
 import { showErrorToast, showToast } from '../../utils/toast.js';
 import CameraDeniedDialog from './CameraDeniedDialog.js';
 
-const NO_ROOM_MESSAGE = 'There’s no room for more photos. Remove one first.';
+const PHOTO_LIMIT_MESSAGE = 'There’s no room for more photos. Remove one first.';
 
 /** One message for everything that was left out of a capture, or an empty string. */
 const describeSkippedPhotos = ({ errors, overLimitCount }) => {
@@ -30,7 +30,7 @@ export const usePhotoInput = ({ destination, limit = 1, onPhotos }) => {
 
   const capture = useAction(
     async (launchPicker) => {
-      if (limit <= 0) return showToast(NO_ROOM_MESSAGE, { type: 'error' });
+      if (limit <= 0) return showToast(PHOTO_LIMIT_MESSAGE, { type: 'error' });
       const result = await launchPicker();
       setIsCameraDenied(result.isCameraDenied);
       if (result.photos.length > 0) await onPhotos(result.photos);

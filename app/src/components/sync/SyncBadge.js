@@ -6,7 +6,7 @@ const APPEARANCES = {
 };
 
 /** Marks a vehicle that has changes on this device only. Renders nothing for any other. */
-const SyncBadge = ({ vehicle: { syncState }, style }) =>
-  syncState ? <Badge {...APPEARANCES[syncState]} style={style} /> : null;
+const SyncBadge = ({ vehicle: { syncState } }) =>
+  syncState ? <Badge {...APPEARANCES[syncState]} /> : null;
 
 export default SyncBadge;

@@ -7,7 +7,7 @@ import Touchable from '../base/Touchable.js';
 import { describeKey, getKeyAppearance } from './KeyTag.js';
 
 /** The key number of a car's header. With `onPress` it is the button that edits the number. */
-const LargeKeyTag = ({ keyNumber, onPress, style }) => {
+const LargeKeyTag = ({ keyNumber, onPress }) => {
   const { label, icon, tone } = getKeyAppearance(keyNumber);
   const description = describeKey(keyNumber);
   const Container = onPress ? Touchable : View;
@@ -19,7 +19,7 @@ const LargeKeyTag = ({ keyNumber, onPress, style }) => {
       aria-label={onPress ? `${description}. Edit key number` : description}
       highlightColor={keyNumber ? COLORS.slate : COLORS.primaryDark}
       onPress={onPress}
-      style={[styles.tag, { backgroundColor: TONES[tone].fill }, style]}
+      style={[styles.tag, { backgroundColor: TONES[tone].fill }]}
     >
       <Icon name={icon} size={20} color={COLORS.textOnDark} />
       <View style={styles.text}>

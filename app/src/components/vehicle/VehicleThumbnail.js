@@ -12,8 +12,8 @@ const CoverPhoto = ({ photoId }) => (
 const MemoizedCoverPhoto = memo(CoverPhoto);
 
 /** The cover photo over the silhouette, which shows while the photo is absent or loading. */
-const VehicleThumbnail = ({ vehicle: { colour, coverPhotoId }, size = 84, style }) => (
-  <View aria-hidden style={[styles.frame, { width: size }, style]}>
+const VehicleThumbnail = ({ vehicle: { colour, coverPhotoId }, size = 84 }) => (
+  <View aria-hidden style={[styles.frame, { width: size }]}>
     <CarSilhouette colour={colour} />
     {coverPhotoId ? <MemoizedCoverPhoto photoId={coverPhotoId} /> : null}
   </View>

@@ -17,7 +17,7 @@ const TaskOutcome = ({ task, photos }) => {
   const getMemberName = useMemberNames();
   const now = useNow();
   const label = TASK_TYPE_LABELS[task.type];
-  const hasEvidence = Boolean(task.note) || photos.length > 0;
+  const hasNoteOrPhotos = Boolean(task.note) || photos.length > 0;
 
   return (
     <View role="group" aria-label={`${label} outcome`}>
@@ -27,7 +27,7 @@ const TaskOutcome = ({ task, photos }) => {
         subtitle={formatTaskCaption(task, { getMemberName, now, layout: 'narrow' })}
         trailing={<TaskStatusBadge status={task.status} />}
       />
-      {hasEvidence && (
+      {hasNoteOrPhotos && (
         <View style={styles.evidence}>
           {task.note ? (
             <ClampedText text={task.note} variant="detail" color={COLORS.textSecondary} />

@@ -13,7 +13,7 @@ import {
 import { getCheckInFieldOrder } from '../../forms/checkInLayout.js';
 import { useCheckInDraft } from '../../hooks/useCheckInDraft.js';
 import { useCommands } from '../../hooks/useCommands.js';
-import { CHECK_IN_DRAFT } from '../../hooks/usePhotoCapture.js';
+import { CHECK_IN_DESTINATION } from '../../hooks/usePhotoCapture.js';
 import { useVehicleForm } from '../../hooks/useVehicleForm.js';
 import { formatPlateText } from '../../utils/plateText.js';
 import { showToast } from '../../utils/toast.js';
@@ -34,7 +34,7 @@ export const useCheckIn = ({ onSaved }) => {
     updateDraft((currentDraft) => getNextDraft(completeDraft(currentDraft)));
 
   const photoInput = usePhotoInput({
-    destination: CHECK_IN_DRAFT,
+    destination: CHECK_IN_DESTINATION,
     limit: LIMITS.photosPerCheckIn - draft.photos.length,
     onPhotos: (photos) => changeDraft((currentDraft) => addDraftPhotos(currentDraft, photos)),
   });

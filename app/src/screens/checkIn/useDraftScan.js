@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { addScanPhoto, formatReadings } from '../../forms/checkInDraft.js';
-import { CHECK_IN_DRAFT } from '../../hooks/usePhotoCapture.js';
+import { CHECK_IN_DESTINATION } from '../../hooks/usePhotoCapture.js';
 
 /** Fills the identifier of `draft` from a photo. `readings` are the texts that OCR found, best first. */
 export const useDraftScan = ({ draft, changeDraft, form, lookup }) => {
@@ -41,7 +41,7 @@ export const useDraftScan = ({ draft, changeDraft, form, lookup }) => {
     chooseReading,
     scanButtonProps: {
       kind: scanKind,
-      destination: { ...CHECK_IN_DRAFT, scanKind },
+      destination: { ...CHECK_IN_DESTINATION, scanKind },
       onPhoto: handlePhoto,
       onRead: handleRead,
       onFailure: () => moveFocus(identifierKind),

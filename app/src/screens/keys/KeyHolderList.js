@@ -24,7 +24,7 @@ const buildSections = (vehicles, memberId) => {
 
 const KeyHolderList = ({ vehicles, keyActions }) => {
   const memberId = useCurrentMember()?.id;
-  const [vehicleToNumber, setVehicleToNumber] = useState(null);
+  const [editedVehicle, setEditedVehicle] = useState(null);
   const sections = useMemo(() => buildSections(vehicles, memberId), [vehicles, memberId]);
 
   return (
@@ -32,7 +32,7 @@ const KeyHolderList = ({ vehicles, keyActions }) => {
       <SectionedList
         sections={sections}
         renderItem={(vehicle) => (
-          <KeyRow vehicle={vehicle} keyActions={keyActions} onAddKey={setVehicleToNumber} />
+          <KeyRow vehicle={vehicle} keyActions={keyActions} onAddKey={setEditedVehicle} />
         )}
         ListEmptyComponent={
           <EmptyState
@@ -43,8 +43,8 @@ const KeyHolderList = ({ vehicles, keyActions }) => {
           />
         }
       />
-      {vehicleToNumber && (
-        <KeyNumberSheet vehicle={vehicleToNumber} onClose={() => setVehicleToNumber(null)} />
+      {editedVehicle && (
+        <KeyNumberSheet vehicle={editedVehicle} onClose={() => setEditedVehicle(null)} />
       )}
     </>
   );

@@ -11,7 +11,7 @@ const LABEL_HEIGHT = 32;
 const MIN_COLUMN_WIDTH = 38;
 const BAR_GAP = SPACING.sm;
 /** Leaves room above the tallest bar for its value. */
-const HEADROOM_FACTOR = 1.12;
+const AXIS_MAX_RATIO = 1.12;
 
 /**
  * `columns` is `[{label, value, valueText, color, description, onPress}]`. Each column is a button
@@ -47,7 +47,7 @@ const ColumnChart = ({ columns, referenceValue }) => {
             data={bars}
             width={chartWidth}
             height={PLOT_HEIGHT}
-            maxValue={maxValue * HEADROOM_FACTOR}
+            maxValue={maxValue * AXIS_MAX_RATIO}
             barWidth={columnWidth - BAR_GAP}
             spacing={BAR_GAP}
             initialSpacing={0}

@@ -16,7 +16,7 @@ const NoKeyTotal = ({ vehicles, onPress }) => {
   if (vehicleCount === 0) return null;
 
   const label = `${vehicleCount} no key`;
-  const hasRoomForLabel = width / fontScale >= MIN_LABELLED_WIDTH;
+  const isLabelVisible = width / fontScale >= MIN_LABELLED_WIDTH;
 
   return (
     <Touchable
@@ -26,7 +26,7 @@ const NoKeyTotal = ({ vehicles, onPress }) => {
       style={styles.target}
     >
       <Badge
-        label={hasRoomForLabel ? label : vehicleCount}
+        label={isLabelVisible ? label : vehicleCount}
         icon="key-off"
         tone={isDesk ? 'red' : 'white'}
       />

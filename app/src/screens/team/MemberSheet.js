@@ -21,7 +21,7 @@ const MemberSheet = ({ member, onClose }) => {
   const isOwnMembership = useCurrentMember().id === member.id;
   const isOffline = useIsOffline();
   const editedMember = { ...member, ...changes };
-  const isSteppingDown = isOwnMembership && (isConfirming || editedMember.role !== 'admin');
+  const isLosingAdminRole = isOwnMembership && (isConfirming || editedMember.role !== 'admin');
 
   const renderSubmitButton = (label, submittedChanges) => (
     <Button
@@ -73,7 +73,7 @@ const MemberSheet = ({ member, onClose }) => {
           onChange={(change) => setChanges({ ...changes, ...change })}
         />
       )}
-      {isSteppingDown && (
+      {isLosingAdminRole && (
         <Notice
           type="warning"
           message="This is your own account. Only another admin can undo this."

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import { dateField, integerField, omitUnknownFields, textField } from './recordFields.js';
 import { parseResponse, sendRequest } from './registerRequest.js';
 
-// DVLA answers 400 for a mark in no layout that it issues, so no car carries that mark either.
+// DVLA returns 400 for a mark in no layout that it issues, so no car carries that mark either.
 const NO_RECORD_STATUSES = [400, 404];
 
 const vehicleSchema = z.object({

@@ -12,7 +12,7 @@ import { COLORS, SPACING } from '../../../constants/theme.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMemberNames } from '../../../hooks/useTeam.js';
 
-const listFacts = (vehicle, getMemberName, now) => {
+const listDetailRows = (vehicle, getMemberName, now) => {
   const { vin, lastSix, mileage, createdAt, createdBy, archivedAt, importedStage } = vehicle;
   return [
     { label: FIELD_LABELS.vin, value: vin ?? 'Not recorded' },
@@ -52,8 +52,8 @@ const DetailsCard = ({ vehicle }) => {
         <ConditionNotes vehicle={vehicle} />
       </View>
       <Divider />
-      {listFacts(vehicle, getMemberName, now).map(({ label, value }) => (
-        <Row key={label} wrap style={styles.fact}>
+      {listDetailRows(vehicle, getMemberName, now).map(({ label, value }) => (
+        <Row key={label} wrap style={styles.detailRow}>
           <Text variant="detail">{label}</Text>
           <Text selectable variant="label" color={COLORS.text}>
             {value}
@@ -66,7 +66,7 @@ const DetailsCard = ({ vehicle }) => {
 
 const styles = StyleSheet.create({
   notes: { gap: SPACING.xs },
-  fact: { justifyContent: 'space-between' },
+  detailRow: { justifyContent: 'space-between' },
 });
 
 export default DetailsCard;
