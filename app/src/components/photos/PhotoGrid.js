@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme.js';
 import AddPhotoTile, { listAddPhotoTiles } from './AddPhotoTile.js';
-import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
+import { formatPhotoPosition, getPhotoKey } from './photoList.js';
 import PhotoTile from './PhotoTile.js';
 import { usePhotoViewer } from './usePhotoViewer.js';
 

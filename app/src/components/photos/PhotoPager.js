@@ -12,7 +12,7 @@ import { useKeyDown } from '../../hooks/useKeyDown';
 import { createChunk } from '../../utils/chunk.js';
 import IconButton from '../buttons/IconButton.js';
 import AuthenticatedImage from '../images/AuthenticatedImage.js';
-import { formatPhotoPosition } from './photoKey.js';
+import { formatPhotoPosition } from './photoList.js';
 
 // Keeps the gesture and animation libraries out of the main web bundle.
 const GALLERY_CHUNK = createChunk(() => import('./ZoomGallery.js'));

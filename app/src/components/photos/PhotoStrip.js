@@ -6,7 +6,7 @@ import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme.js';
 import Badge from '../display/Badge.js';
 import Row from '../layout/Row.js';
 import AddPhotoTile, { listAddPhotoTiles } from './AddPhotoTile.js';
-import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
+import { formatPhotoPosition, getPhotoKey } from './photoList.js';
 import PhotoTile from './PhotoTile.js';
 import { usePhotoViewer } from './usePhotoViewer.js';
 

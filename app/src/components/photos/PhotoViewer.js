@@ -9,7 +9,7 @@ import Row from '../layout/Row.js';
 import AppModal from '../overlays/AppModal.js';
 import ToastHost from '../overlays/ToastHost.js';
 import PhotoCaption from './PhotoCaption.js';
-import { formatPhotoPosition, getPhotoKey } from './photoKey.js';
+import { formatPhotoPosition, getPhotoKey } from './photoList.js';
 import PhotoPager from './PhotoPager.js';
 import RemovePhotoPrompt from './RemovePhotoPrompt.js';
 

@@ -5,7 +5,7 @@ import { isLive } from '@keyrail/domain/vehicle';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCurrentMember } from '../../hooks/useTeam.js';
 import PhotoStrip from './PhotoStrip.js';
-import { useVehiclePhotoInput } from './usePhotoInput.js';
+import { useVehiclePhotoInput } from './useVehiclePhotoInput.js';
 
 /** `photos` of `vehicle`, with adding and removing. New photos go to its task of type `taskType`. */
 const VehiclePhotos = ({ vehicle, taskType, ...stripProps }) => {

@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 
 import { SPACING } from '../../constants/theme.js';
-import { getPhotoKey } from './photoKey.js';
+import { getPhotoKey } from './photoList.js';
 
 const MAX_SCALE = 3;
 const MOUNTED_PHOTO_COUNT = 3;

@@ -1,9 +1,7 @@
-import { LIMITS } from '@keyrail/domain/constants';
 import { formatCount } from '@keyrail/domain/formatting';
 import { useState } from 'react';
 
 import { useAction } from '../../hooks/useAction.js';
-import { useCommands } from '../../hooks/useCommands.js';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture.js';
 import { runAfterModalDismissal } from '../../utils/modalDismissal.js';
 import { showErrorToast, showToast } from '../../utils/toast.js';
@@ -54,18 +52,4 @@ export const usePhotoInput = ({ destination, limit = 1, onPhotos }) => {
   ) : null;
 
   return { takePhoto, pickPhotos, isBusy: capture.isBusy, isFull: limit <= 0, dialog };
-};
-
-/** A photo input that queues its photos on `vehicle`, or on its task of type `taskType`. */
-export const useVehiclePhotoInput = (vehicle, taskType) => {
-  const { addPhotos } = useCommands();
-
-  return usePhotoInput({
-    destination: { vehicleId: vehicle.id, taskType },
-    limit: LIMITS.photosPerVehicle - vehicle.photoCount,
-    onPhotos: async (photos) => {
-      await addPhotos(vehicle.id, photos, taskType);
-      showToast(`${formatCount(photos.length, 'photo')} added`);
-    },
-  });
 };

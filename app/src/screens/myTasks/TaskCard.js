@@ -6,7 +6,7 @@ import Button from '../../components/buttons/Button.js';
 import IconButton from '../../components/buttons/IconButton.js';
 import Card from '../../components/display/Card.js';
 import Row from '../../components/layout/Row.js';
-import { useVehiclePhotoInput } from '../../components/photos/usePhotoInput.js';
+import { useVehiclePhotoInput } from '../../components/photos/useVehiclePhotoInput.js';
 import { SPACING } from '../../constants/theme.js';
 import { useBreakpoint } from '../../hooks/useBreakpoint.js';
 import { formatPlateText } from '../../utils/plateText.js';
