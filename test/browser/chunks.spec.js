@@ -52,6 +52,7 @@ test('a screen never opened before opens offline, with no service worker', async
   const chunkResponse = page.waitForResponse(/secondaryScreens/);
   await page.goto('/');
   await (await chunkResponse).finished();
+  await expect(page.getByText('No vehicles yet')).toBeVisible();
 
   await page.context().setOffline(true);
   await page.getByRole('link', { name: 'Keys' }).click();
