@@ -32,6 +32,12 @@ test('acceptance check 6: the car with key 14 is listed first for "14"', async (
     .toEqual(['AB12 CDE', 'SN68 KVO', 'YK14 RZT']);
 });
 
+test('a filter in the address scrolls its chip into view', async ({ team, openDevice }) => {
+  const page = await openDevice({ user: team.sales, path: '/stock?filter=archived' });
+
+  await expect(page.getByRole('button', { name: 'Archived' })).toBeInViewport();
+});
+
 test('the header total opens the cars that have no key', async ({ team, openDevice }) => {
   await checkIn(team.sales, { vrm: 'AB12CDE', keyNumber: '14' });
   await checkIn(team.sales, { vrm: 'SN68KVO' });

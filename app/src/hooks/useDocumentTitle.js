@@ -1,6 +1,6 @@
 import { joinCaption } from '@keyrail/domain/formatting';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { formatPlateText } from '../utils/plateText.js';
 import { useVehicle } from './useVehicles.js';
@@ -11,7 +11,8 @@ export const useDocumentTitle = (screenTitle, vehicleId) => {
   const vehicle = useVehicle(vehicleId);
   const title = joinCaption([vehicle && formatPlateText(vehicle), screenTitle]);
 
-  useEffect(() => {
+  // A layout effect, so that a screen can set a more specific title in its own effect.
+  useLayoutEffect(() => {
     navigation.setOptions({ title });
   }, [navigation, title]);
 };

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 
 /** `overflow` is 'scroll' (one line) or 'wrap'. `style` applies to the row of chips. */
-const ChipRow = ({ label, overflow = 'scroll', style, children }) => {
+const ChipRow = ({ label, overflow = 'scroll', scrollViewRef, style, children }) => {
   const row = (
     <View
       role="group"
@@ -17,6 +17,7 @@ const ChipRow = ({ label, overflow = 'scroll', style, children }) => {
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
 import { KEY_REASON_LABELS } from '@keyrail/domain/labels';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import ListRow from '../display/ListRow.js';
 import Chip from '../inputs/Chip.js';
 import ChipRow from '../inputs/ChipRow.js';
@@ -9,6 +10,10 @@ import { useKeyStatus } from './useKeyStatus.js';
 /** Who has the key, with its actions. `keyActions` is the result of useKeyActions. */
 const KeyHolderControl = ({ vehicle, keyActions }) => {
   const { status, title, detail } = useKeyStatus(vehicle);
+  const isNarrow = useIsNarrow();
+  const actionButton = (
+    <KeyActionButton vehicle={vehicle} status={status} keyActions={keyActions} />
+  );
 
   return (
     <>
@@ -17,8 +22,9 @@ const KeyHolderControl = ({ vehicle, keyActions }) => {
         tone={status === 'in' ? 'grey' : 'amber'}
         title={title}
         subtitle={detail ?? `Key ${vehicle.keyNumber}`}
-        trailing={<KeyActionButton vehicle={vehicle} status={status} keyActions={keyActions} />}
+        trailing={!isNarrow && actionButton}
       />
+      {isNarrow && actionButton}
       {status === 'mine' && (
         <ChipRow label="Reason for taking the key" overflow="wrap">
           {Object.entries(KEY_REASON_LABELS).map(([reason, label]) => (

@@ -20,7 +20,7 @@ const BORDER_WIDTH = 2;
 
 /** A vehicle in a list. Pressing it calls `onOpen(vehicle.id)`. */
 const VehicleRow = ({ vehicle, now, note, highlighted, onOpen }) => {
-  const { location } = vehicle;
+  const location = isLive(vehicle) ? vehicle.location : null;
   const ageText = isLive(vehicle)
     ? formatStockAge(vehicle, now)
     : `left ${formatRelativeDay(vehicle.archivedAt, now)}`;

@@ -15,7 +15,9 @@ const MileageFigure = ({ label, mileage }) => (
     <Text variant="caption" color={COLORS.textSecondary}>
       {label}
     </Text>
-    <Text variant="subheading">{formatMileage(mileage)}</Text>
+    <Text variant="subheading" maxFontSizeMultiplier={1.4}>
+      {formatMileage(mileage)}
+    </Text>
   </View>
 );
 

@@ -10,6 +10,7 @@ import Row from '../../components/layout/Row.js';
 import KeyTag from '../../components/vehicle/KeyTag.js';
 import NumberPlate from '../../components/vehicle/NumberPlate.js';
 import { COLORS, RADII, SPACING } from '../../constants/theme.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useOpenVehicle } from '../../hooks/useOpenVehicle.js';
 import { formatPlateText } from '../../utils/plateText.js';
 import { formatVehicleName } from '../../utils/vehicleCaption.js';
@@ -18,11 +19,19 @@ import { formatVehicleName } from '../../utils/vehicleCaption.js';
 const KeyRow = ({ vehicle, keyActions, onAddKey }) => {
   const openVehicle = useOpenVehicle();
   const { status, title, detail } = useKeyStatus(vehicle);
+  const isNarrow = useIsNarrow();
   const hasKey = vehicle.keyNumber !== null;
 
   return (
-    <Card role="group" aria-label={formatPlateText(vehicle)} style={styles.card}>
-      <Touchable onPress={() => openVehicle(vehicle.id)} style={styles.summary}>
+    <Card
+      role="group"
+      aria-label={formatPlateText(vehicle)}
+      style={[styles.card, !isNarrow && styles.row]}
+    >
+      <Touchable
+        onPress={() => openVehicle(vehicle.id)}
+        style={[styles.summary, !isNarrow && styles.fill]}
+      >
         <Row wrap style={styles.identity}>
           <KeyTag keyNumber={vehicle.keyNumber} />
           <NumberPlate vehicle={vehicle} />
@@ -42,13 +51,10 @@ const KeyRow = ({ vehicle, keyActions, onAddKey }) => {
 };
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: SPACING.sm,
-    padding: SPACING.gutter,
-  },
-  summary: { flex: 1, borderRadius: RADII.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  card: { marginBottom: SPACING.sm, padding: SPACING.gutter },
+  summary: { borderRadius: RADII.md },
   identity: { marginBottom: SPACING.xs },
 });
 

@@ -1,4 +1,5 @@
 import { formatUkDate } from '@keyrail/domain/time';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Text from '../../components/base/Text.js';
@@ -42,6 +43,11 @@ const OverviewVehiclesScreen = ({ navigation, route }) => {
     now: useNow(),
     getMemberName: useMemberNames(),
   });
+  const { title } = isReadyGroup ? readyGroup : liveGroup;
+
+  useEffect(() => {
+    navigation.setOptions({ title });
+  }, [navigation, title]);
 
   const renderEmptyState = () => {
     if (isLoading) return <LoadingState message="Loading cars" />;
@@ -51,7 +57,7 @@ const OverviewVehiclesScreen = ({ navigation, route }) => {
   };
 
   return (
-    <ScreenFrame title={isReadyGroup ? readyGroup.title : liveGroup.title} leading="back">
+    <ScreenFrame title={title} leading="back">
       <View style={styles.column}>
         <VehicleList
           vehicles={data?.vehicles ?? liveGroup.vehicles}

@@ -1,6 +1,6 @@
 import { STAGE_LABELS } from '@keyrail/domain/labels';
 import { STOCK_FILTERS } from '@keyrail/domain/stockFilters';
-import { memo, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import IconButton from '../../components/buttons/IconButton.js';
@@ -10,14 +10,26 @@ import { COLORS, SPACING } from '../../constants/theme.js';
 import { useBreakpoint } from '../../hooks/useBreakpoint.js';
 import { ARCHIVED_FILTER } from './boardFilter.js';
 
+// Leaves the chip before the selected one in view, and the first two chips unscrolled.
+const SELECTED_CHIP_INSET = 140;
+
 const FilterChips = ({ vehicles, filter, onChange }) => {
   const { isPhone } = useBreakpoint();
   // A mouse cannot easily scroll sideways, so wider screens can wrap the chips instead.
   const [isExpanded, setIsExpanded] = useState(false);
+  const scrollViewRef = useRef(null);
+  const [chipOffsets, setChipOffsets] = useState({});
+  const selectedOffset = chipOffsets[filter] ?? 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
+  }, [selectedOffset]);
 
   const getChipProps = (chipFilter) => ({
     selected: chipFilter === filter,
     onPress: () => onChange(chipFilter === filter ? 'all' : chipFilter),
+    onLayout: ({ nativeEvent: { layout } }) =>
+      setChipOffsets((offsets) => ({ ...offsets, [chipFilter]: layout.x })),
   });
 
   return (
@@ -25,6 +37,7 @@ const FilterChips = ({ vehicles, filter, onChange }) => {
       <View style={[styles.chipArea, !isPhone && styles.divided]}>
         <ChipRow
           label="Filters"
+          scrollViewRef={scrollViewRef}
           overflow={isExpanded && !isPhone ? 'wrap' : 'scroll'}
           style={styles.chips}
         >

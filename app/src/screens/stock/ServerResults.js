@@ -10,7 +10,7 @@ const MIN_ARCHIVE_QUERY_LENGTH = 2;
 const MIN_HISTORY_QUERY_LENGTH = 3;
 
 /** Archived vehicles and history events that match `query`, listed below the local results. */
-const ServerResults = ({ query, filter, onOpen }) => {
+const ServerResults = ({ query, filter, selectedVehicleId, onOpen }) => {
   const now = useNow();
   const isOffline = useIsOffline();
   const isArchiveFilter = filter === ARCHIVED_FILTER;
@@ -34,7 +34,13 @@ const ServerResults = ({ query, filter, onOpen }) => {
         listName="vehicles"
         emptyMessage={isArchiveFilter ? 'No archived cars found.' : null}
         renderItem={(vehicle) => (
-          <VehicleRow key={vehicle.id} vehicle={vehicle} now={now} onOpen={onOpen} />
+          <VehicleRow
+            key={vehicle.id}
+            vehicle={vehicle}
+            now={now}
+            highlighted={vehicle.id === selectedVehicleId}
+            onOpen={onOpen}
+          />
         )}
       />
       {query.length >= MIN_HISTORY_QUERY_LENGTH && (

@@ -106,7 +106,14 @@ const StockPane = ({
             />
           )
         }
-        footer={<ServerResults query={query.trim()} filter={filter} onOpen={openVehicle} />}
+        footer={
+          <ServerResults
+            query={query.trim()}
+            filter={filter}
+            selectedVehicleId={selectedVehicleId}
+            onOpen={openVehicle}
+          />
+        }
       />
       {!isDesk && <CheckInButton />}
       {isExportOpen && <ExportSheet filter={filter} query={query} onClose={onExportClose} />}

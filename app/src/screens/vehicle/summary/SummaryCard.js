@@ -1,7 +1,7 @@
 import { formatCount, joinCaption } from '@keyrail/domain/formatting';
 import { formatStockAge } from '@keyrail/domain/time';
 import { isLive } from '@keyrail/domain/vehicle';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import Text from '../../../components/base/Text.js';
 import Card from '../../../components/display/Card.js';
@@ -12,12 +12,17 @@ import NumberPlate from '../../../components/vehicle/NumberPlate.js';
 import StageBadge from '../../../components/vehicle/StageBadge.js';
 import { SPACING } from '../../../constants/theme.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { useIsOffline } from '../../../hooks/useSyncStatus.js';
 import { formatVehicleCaption, formatVehicleName } from '../../../utils/vehicleCaption.js';
 import KeyNumberControl from './KeyNumberControl.js';
+
+const MIN_IDENTITY_WIDTH = 160;
 
 /** The plate, the key and the photos. `photoLoad` is `{ isLoading, error }` of the photo list. */
 const SummaryCard = ({ vehicle, photos, photoLoad, children }) => {
   const now = useNow();
+  const { fontScale } = useWindowDimensions();
+  const isOffline = useIsOffline();
   const age = isLive(vehicle) && formatStockAge(vehicle, now);
   const missingPhotoCount = Math.max(0, vehicle.photoCount - photos.length);
 
@@ -25,7 +30,7 @@ const SummaryCard = ({ vehicle, photos, photoLoad, children }) => {
     <Card>
       <View style={styles.header}>
         <Row wrap style={styles.identityRow}>
-          <View style={styles.identity}>
+          <View style={[styles.identity, { flexBasis: MIN_IDENTITY_WIDTH * fontScale }]}>
             <Row wrap>
               <NumberPlate vehicle={vehicle} size="large" />
               <StageBadge stage={vehicle.stage} />
@@ -50,7 +55,10 @@ const SummaryCard = ({ vehicle, photos, photoLoad, children }) => {
         />
       )}
       {photoLoad.error && missingPhotoCount > 0 && (
-        <Text variant="detail">{formatCount(missingPhotoCount, 'photo')} didn’t load.</Text>
+        <Text variant="detail">
+          {formatCount(missingPhotoCount, 'photo')}{' '}
+          {isOffline ? 'will load when you’re back online.' : 'didn’t load.'}
+        </Text>
       )}
       {children}
     </Card>
@@ -60,7 +68,7 @@ const SummaryCard = ({ vehicle, photos, photoLoad, children }) => {
 const styles = StyleSheet.create({
   header: { gap: SPACING.xs },
   identityRow: { alignItems: 'flex-start' },
-  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: SPACING.xs },
+  identity: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
 });
 
 export default SummaryCard;
