@@ -16,6 +16,9 @@ const EMAIL = 'admin@example.com';
 const sendEnvelope = jest.fn(async () => ({ status: 200, headers: new Map() }));
 global.fetch = sendEnvelope;
 
+// Except on Hermes, Sentry replaces Promise with a polyfill whose callbacks outlive the test.
+global.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker: () => {} };
+
 beforeEach(() => {
   sendEnvelope.mockClear();
   jest.spyOn(console, 'error').mockImplementation(() => {});
