@@ -1,8 +1,13 @@
 import { ROUTES } from '../../app/src/constants/routes.js';
-import { readBody } from '../support/apiClient.js';
 import { addPhoto } from '../support/photos.js';
 import { checkIn, finishTasks, updateTask, updateVehicle } from '../support/stock.js';
-import { addPendingMember, decideApproval, signIn } from '../support/team.js';
+import {
+  addPendingMember,
+  addRejectedMember,
+  addSuspendedMember,
+  decideApproval,
+  signIn,
+} from '../support/team.js';
 import { listAccessibilityViolations } from './support/accessibility.js';
 import { VIEWPORTS } from './support/devices.js';
 import { expect, test } from './support/fixtures.js';
@@ -47,17 +52,12 @@ const WORKSPACE_SCREENS = {
   notFound: { path: '/unknown-address', text: 'Go to stock' },
 };
 
-const createUsersByStatus = async (server, team) => {
-  const rejected = await addPendingMember(server, team);
-  await decideApproval(team.admin, rejected.id, { state: 'rejected', reason: 'Not on our staff' });
-  await readBody(team.admin.patch(`/members/${team.prep.id}`, { state: 'suspended' }));
-  return {
-    noWorkspace: await signIn(server),
-    pending: await addPendingMember(server, team),
-    rejected,
-    suspended: team.prep,
-  };
-};
+const createUsersByStatus = async (server, team) => ({
+  noWorkspace: await signIn(server),
+  pending: await addPendingMember(server, team),
+  rejected: await addRejectedMember(server, team),
+  suspended: await addSuspendedMember(server, team),
+});
 
 /** Gives every workspace screen something to show. Returns the vehicle in prep. */
 const seedStock = async ({ admin, sales, prep }) => {
@@ -97,7 +97,7 @@ test('axe finds nothing serious outside the workspace', async ({ openDevice, ser
   const users = await createUsersByStatus(server, team);
 
   for (const { status, buttonName, text } of Object.values(SESSION_SCREENS)) {
-    const page = await openDevice({ user: users[status], serviceWorkers: 'block' });
+    const page = await openDevice({ user: users[status] });
     if (buttonName) await page.getByRole('button', { name: buttonName }).click();
     await expectNoViolations(page, findText(page, text));
     await page.close();
@@ -107,7 +107,7 @@ test('axe finds nothing serious outside the workspace', async ({ openDevice, ser
 test('axe finds nothing serious inside the workspace', async ({ openDevice, team }) => {
   test.slow();
   const vehiclePath = buildVehiclePath(await seedStock(team));
-  const page = await openDevice({ user: team.admin, serviceWorkers: 'block' });
+  const page = await openDevice({ user: team.admin });
 
   for (const { path, text, sheets = [], deskText } of Object.values(WORKSPACE_SCREENS)) {
     await page.setViewportSize(VIEWPORTS.phone);

@@ -49,8 +49,10 @@ export const describeStatuses = (vehicle, now) =>
     return { field, label, tone, icon, dateText };
   });
 
-/** The warning for a `mileage` below the last MOT reading, or null. Either may be null. */
+/** Either argument may be null. */
+export const isBelowMotMileage = (mileage, motMileage) => mileage !== null && mileage < motMileage;
+
 export const getMotMileageWarning = (mileage, motMileage) =>
-  mileage !== null && mileage < motMileage
+  isBelowMotMileage(mileage, motMileage)
     ? `The mileage is below the last MOT reading of ${formatMileage(motMileage)}.`
     : null;

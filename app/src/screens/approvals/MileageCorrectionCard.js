@@ -7,6 +7,7 @@ import ListRow from '../../components/display/ListRow.js';
 import Notice from '../../components/feedback/Notice.js';
 import Row from '../../components/layout/Row.js';
 import { COLORS, RADII, SPACING } from '../../constants/theme.js';
+import { isBelowMotMileage } from '../../utils/registryStatus.js';
 import DecisionCard from './DecisionCard.js';
 import VehicleLink from './VehicleLink.js';
 
@@ -23,7 +24,7 @@ const MileageFigure = ({ label, mileage }) => (
 
 const MileageCorrectionCard = ({ approval, onReject }) => {
   const { target: vehicle, mileage } = approval;
-  const isBelowMot = vehicle.motMileage !== null && mileage < vehicle.motMileage;
+  const isBelowMot = isBelowMotMileage(mileage, vehicle.motMileage);
 
   return (
     <DecisionCard approval={approval} permission="decideSignoff" onReject={onReject}>
