@@ -41,7 +41,7 @@ test('a Saturday: a key changes hands, and the reserved car tops the valeter’s
   });
 
   await test.step('sales move the car and reserve it for 15:00', async () => {
-    await sales.getByRole('button', { name: /Location/ }).click();
+    await sales.getByRole('button', { name: /No location/ }).click();
     await sales.getByRole('radio', { name: 'Valet bay' }).click();
     await sales.getByRole('button', { name: /Not reserved/ }).click();
     await sales.getByLabel('Time', { exact: true }).fill('15:00');

@@ -15,7 +15,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { usePermission } from '../../../hooks/useTeam.js';
 import { showErrorToast } from '../../../utils/toast.js';
 
-const UNKNOWN_LOCATION_OPTION = { value: null, label: 'Not recorded', icon: 'help-outline' };
+const UNKNOWN_LOCATION_OPTION = { value: null, label: 'No location', icon: 'help-outline' };
 
 /** Who has the key, where the vehicle is, and when it is needed. */
 const TrackingCard = ({ vehicle }) => {
@@ -33,7 +33,7 @@ const TrackingCard = ({ vehicle }) => {
         icon="place"
         tone="grey"
         title={vehicle.location ?? UNKNOWN_LOCATION_OPTION.label}
-        subtitle={canEdit ? 'Location' : 'Set when you return the key'}
+        subtitle={canEdit ? 'Where it’s parked' : 'Set when you return the key'}
         disabled={!canEdit}
         onPress={() => setOpenSheetName('location')}
       />
