@@ -61,7 +61,7 @@ test('a Saturday: a key changes hands, and the reserved car tops the valeter’s
 
   const cards = valeter.getByRole('group', { name: /^Valet on/ });
   await expect(cards.filter({ hasText: 'AB12 CDE' })).toContainText(
-    /Sam Sales.*Valet bay.*Due \w+ 15:00/,
+    /14 · Sam.*Valet bay.*Due \w+ 15:00/,
   );
   await expect.poll(() => listPlatesFromTop(cards)).toEqual(['AB12 CDE', 'SN68 KVO']);
 });
