@@ -1,5 +1,5 @@
 import { KeyrailError } from '@keyrail/domain/errors';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import CheckInScreen from '../../app/src/screens/checkIn/CheckInScreen.js';
@@ -82,4 +82,16 @@ test.each([
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(listFocusedLabels()).toEqual(['Registration']);
+});
+
+test('a check-in cannot be saved while its plate photo is being resized', async () => {
+  const resize = createDeferredHandler();
+  const photoPicker = { ...CAMERA_SERVICES.photoPicker, resizePhoto: resize.handler };
+  await renderScreen(CheckInScreen, { services: { ...CAMERA_SERVICES, photoPicker } });
+
+  // pressButton would wait for the resize to finish.
+  fireEvent.press(await findButton('Scan the number plate'));
+  await waitFor(() => expect(resize.handler).toHaveBeenCalled());
+
+  expect(await findButton('Save')).toBeDisabled();
 });

@@ -30,7 +30,7 @@ export const requirePermission = (permission) => async (request, _response, next
   next();
 };
 
-/** For command routes. The domain checks the role later, so a replay survives a demotion. */
+/** For command routes. The domain checks the role later, so a replay survives a role change. */
 export const requireActiveMember = requirePermission('viewStock');
 
 /** Like `requireActiveMember`, and also accepts a session's feed token. */

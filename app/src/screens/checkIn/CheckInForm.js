@@ -19,7 +19,7 @@ import { useCheckIn } from './useCheckIn.js';
 const CheckInForm = ({ onSaved, onRestart }) => {
   const { isPhone } = useBreakpoint();
   const checkIn = useCheckIn({ onSaved });
-  const { draft, form, photoInput, clearDraft } = checkIn;
+  const { draft, form, isPhotoPending, clearDraft } = checkIn;
   const { attachScrollView } = form;
   const [isDiscarding, setIsDiscarding] = useState(false);
   const askToDiscard = () => setIsDiscarding(true);
@@ -36,12 +36,12 @@ const CheckInForm = ({ onSaved, onRestart }) => {
     <Button
       label="Save and check in another"
       variant="outline"
-      disabled={photoInput.isBusy}
+      disabled={isPhotoPending}
       onPress={() => form.save(onRestart)}
     />
   );
   const footer = (
-    <SaveBar form={form} disabled={photoInput.isBusy}>
+    <SaveBar form={form} disabled={isPhotoPending}>
       {!isPhone && saveAnotherButton}
     </SaveBar>
   );

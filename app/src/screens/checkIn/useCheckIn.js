@@ -39,9 +39,12 @@ export const useCheckIn = ({ onSaved }) => {
     onPhotos: (photos) => changeDraft((currentDraft) => addDraftPhotos(currentDraft, photos)),
   });
 
+  const [isCapturingScan, setIsCapturingScan] = useState(false);
+  const isPhotoPending = photoInput.isBusy || isCapturingScan;
+
   const saveDraft = async (handleSaved = onSaved) => {
     // A photo that is still being resized would join the next draft instead of this vehicle.
-    if (photoInput.isBusy) return;
+    if (isPhotoPending) return;
     const vehicle = await checkInVehicle(fields, draft.photos);
     clearDraft();
     showToast(`${formatPlateText(vehicle)} checked in`);
@@ -58,5 +61,16 @@ export const useCheckIn = ({ onSaved }) => {
   });
   const lookup = useDraftLookup({ draft, changeDraft, form });
 
-  return { draft, isRestored, isDraftStored, changeDraft, clearDraft, form, lookup, photoInput };
+  return {
+    draft,
+    isRestored,
+    isDraftStored,
+    changeDraft,
+    clearDraft,
+    form,
+    lookup,
+    photoInput,
+    isPhotoPending,
+    setIsCapturingScan,
+  };
 };

@@ -4,7 +4,7 @@ import { addScanPhoto, formatReadings } from '../../forms/checkInDraft.js';
 import { CHECK_IN_DESTINATION } from '../../hooks/usePhotoCapture.js';
 
 /** Fills the identifier of `draft` from a photo. `readings` are the texts that OCR found, best first. */
-export const useDraftScan = ({ draft, changeDraft, form, lookup }) => {
+export const useDraftScan = ({ draft, changeDraft, form, lookup, setIsCapturingScan }) => {
   const { identifierKind } = draft;
   const scanKind = identifierKind === 'vrm' ? 'plate' : 'vin';
   const [readings, setReadings] = useState([]);
@@ -42,6 +42,7 @@ export const useDraftScan = ({ draft, changeDraft, form, lookup }) => {
     scanButtonProps: {
       kind: scanKind,
       destination: { ...CHECK_IN_DESTINATION, scanKind },
+      onCapturingChange: setIsCapturingScan,
       onPhoto: handlePhoto,
       onRead: handleRead,
       onFailure: () => moveFocus(identifierKind),
