@@ -125,7 +125,7 @@ test('merged notes that do not fit beside the existing ones become a comment', a
 });
 
 test('a merge takes the corrected notes and key of the duplicate, and keeps the existing notes', async () => {
-  const { admin, device, vehicle, firstVehicle } = await createClash(
+  const { admin, device, vehicle, firstVehicle } = await createConflict(
     { conditionNotes: 'Two keys' },
     { vrm: 'AB12CDE', keyNumber: '9' },
   );

@@ -8,15 +8,17 @@ import Notice from '../../components/feedback/Notice.js';
 import { COLORS, SPACING } from '../../constants/theme.js';
 import { useServerQuery } from '../../hooks/useServerQuery.js';
 
+// These rows are not virtualised, and a keystroke waits while they mount.
+const FIRST_PAGE_SIZE = 5;
 const PAGE_SIZE = 20;
 const MAX_ITEM_COUNT = 100;
-const DEBOUNCE_MS = 250;
+const DEBOUNCE_MS = 400;
 
 /** `listName` is the field of the response that holds the items. */
 const ServerResultSection = ({ title, url, params, listName, emptyMessage, renderItem }) => {
   const [expansion, setExpansion] = useState(null);
   const isExpanded = expansion?.query === params.q;
-  const limit = isExpanded ? expansion.limit : PAGE_SIZE;
+  const limit = isExpanded ? expansion.limit : FIRST_PAGE_SIZE;
   const { data, latestData, error, isLoading, retry } = useServerQuery(url, {
     params: { ...params, limit },
     debounceMs: isExpanded ? 0 : DEBOUNCE_MS,

@@ -17,6 +17,7 @@ import FilterChips from './FilterChips.js';
 import ServerResults from './ServerResults.js';
 import SpreadsheetMenu from './SpreadsheetMenu.js';
 import StockEmptyState from './StockEmptyState.js';
+import { useBestMatchFirst } from './useBestMatchFirst.js';
 import { useBoardKeyboard } from './useBoardKeyboard.js';
 
 /** The search field, filters and list. It owns the query, so that typing renders nothing else. */
@@ -54,6 +55,7 @@ const StockPane = ({
     changeQuery(candidates.find((mark) => vehicles.some(({ vrm }) => vrm === mark)) ?? text);
 
   const searchKey = `${filter}:${query}`;
+  const rows = useBestMatchFirst(results, searchKey);
   const cursorIndex = useBoardKeyboard({
     searchRef,
     searchKey,
@@ -92,7 +94,7 @@ const StockPane = ({
         <FilterChips vehicles={vehicles} filter={filter} onChange={onFilterChange} />
       </View>
       <VehicleList
-        vehicles={results}
+        vehicles={rows}
         searchKey={searchKey}
         cursorIndex={cursorIndex}
         selectedVehicleId={selectedVehicleId}
