@@ -128,3 +128,19 @@ test('a covered board keeps its rows and its scroll position', async ({
   await expect(middleRow).toBeInViewport();
   await expect(middleRow).toContainText('1/4');
 });
+
+test('the arrow keys scroll the highlighted row into view', async ({
+  server,
+  team,
+  openDevice,
+}) => {
+  await createVehicleBatch(server, team, Array(20).fill({}));
+  const page = await openDevice({ user: team.sales, viewport: 'desk' });
+  await expect(getVehicleRows(page).first()).toBeVisible();
+
+  for (const key of Array(15).fill('ArrowDown')) await page.keyboard.press(key);
+
+  await expect(getVehicleRows(page).and(page.locator('[aria-current]'))).toBeInViewport({
+    ratio: 1,
+  });
+});

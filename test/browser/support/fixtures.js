@@ -6,6 +6,8 @@ import { createDeviceContext } from './devices.js';
 
 export { expect };
 
+const STACK_TRACE_PATTERN = /\n\s+at /;
+
 const provideServer = async (options, provide) => {
   const server = await startTestServer(options);
   await provide(server);
@@ -42,6 +44,10 @@ export const test = baseTest.extend({
       const context = await createDeviceContext(browser, server.url, options);
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
+      // React logs the errors that an error boundary catches.
+      context.on('console', (message) => {
+        if (STACK_TRACE_PATTERN.test(message.text())) uncaughtErrors.push(message.text());
+      });
       const page = await context.newPage();
       await page.goto(path);
       return page;
