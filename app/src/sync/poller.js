@@ -17,7 +17,7 @@ import { createLoop, getRetryDelay } from './scheduling.js';
  * requests alone decide whether the app is offline.
  */
 export const createPoller = (context) => {
-  const { services, store, timing, session, onAction } = context;
+  const { services, store, timing, session, stopSignal, onAction } = context;
   const readPage = createFeed(context);
   let currentPoll = null;
   const syncResolvers = [];
@@ -84,8 +84,8 @@ export const createPoller = (context) => {
   const runPoll = async (canHold) => {
     const isIdle = isWaitingForChanges();
     const wait = isIdle && canHold ? timing.pollHoldSeconds : 0;
-    const poll = { wait, isIdle, controller: new AbortController() };
     const slowTimer = setTimeout(markOffline, wait * 1000 + timing.slowResponseDelay);
+    const poll = { wait, isIdle, slowTimer, controller: new AbortController() };
     currentPoll = poll;
     try {
       const delay = await (shouldPollProfile() ? pollProfile(poll) : pollFeed(poll));
@@ -142,6 +142,7 @@ export const createPoller = (context) => {
 
   onAction(profileReceived.match, wake);
   onAction(entriesStored.match, confirmSentEntries);
+  stopSignal.addEventListener('abort', () => clearTimeout(currentPoll?.slowTimer));
 
   return { syncNow, handleVisibilityChange };
 };

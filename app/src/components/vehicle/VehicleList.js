@@ -27,8 +27,13 @@ const VehicleList = ({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchKey]);
 
+  // scrollToIndex works over several renders, and throws if the list gets shorter meanwhile.
   useEffect(() => {
-    if (cursorIndex >= 0) listRef.current?.scrollToIndex({ index: cursorIndex, viewPosition: 0.5 });
+    const list = listRef.current;
+    const row = cursorIndex >= 0 && list?.getLayout(cursorIndex);
+    if (!row) return;
+    const centredOffset = row.y - (list.getWindowSize().height - row.height) / 2;
+    list.scrollToOffset({ offset: Math.max(0, centredOffset), animated: false });
   }, [cursorIndex]);
 
   const renderItem = useCallback(
