@@ -3,7 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import CheckInScreen from '../../app/src/screens/checkIn/CheckInScreen.js';
+import StockScreen from '../../app/src/screens/stock/StockScreen.js';
 import { NetworkError } from '../../app/src/services/apiClient.js';
+import { buildVehicle } from '../support/vehicleCommands.js';
 import { fillFields, findButton, pressButton, pressRadio } from './support/controls.js';
 import { createDeferredHandler } from './support/fakeApi.js';
 import { renderScreen } from './support/renderApp.js';
@@ -94,4 +96,17 @@ test('a check-in cannot be saved while its plate photo is being resized', async 
   await waitFor(() => expect(resize.handler).toHaveBeenCalled());
 
   expect(await findButton('Save')).toBeDisabled();
+});
+
+test('a scan on the board searches for the reading that is in stock', async () => {
+  await renderScreen(StockScreen, {
+    vehicles: [buildVehicle({ vrm: 'AB12CDE' }), buildVehicle({ vrm: 'SN68KVO' })],
+    services: CAMERA_SERVICES,
+    handlers: { 'POST /ocr': () => PLATE_READING },
+  });
+
+  await pressButton('Scan the number plate');
+
+  expect(await screen.findByDisplayValue('AB12CDE')).toBeOnTheScreen();
+  expect(await screen.findByTestId('vehicle-row')).toHaveTextContent(/AB12 CDE/);
 });

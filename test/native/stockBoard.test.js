@@ -21,7 +21,8 @@ test('typing a key number leaves only the matching row', async () => {
 
   await fillFields({ 'Search stock': '14' });
 
-  expect(screen.getByTestId('vehicle-row')).toHaveTextContent(/AB12 CDE.*Ford Fiesta/);
+  // findBy retries until exactly one row is left, which is one frame after the best match shows.
+  expect(await screen.findByTestId('vehicle-row')).toHaveTextContent(/AB12 CDE.*Ford Fiesta/);
 });
 
 test('prep staff have no check-in button', async () => {
